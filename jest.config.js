@@ -1,0 +1,50 @@
+const COMMON_CONFIG = {
+  resolver: '<rootDir>/__tests__/support/resolveModule.js',
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+};
+
+const UNCOMPILED_PACKAGES =
+  '(@?react-native|@react-navigation|@shopify|@notifee|@op-engineering)';
+
+module.exports = {
+  // The emulators share the cores with the workers.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
+  testTimeout: 120000,
+  projects: [
+    {
+      ...COMMON_CONFIG,
+      displayName: 'node',
+      testMatch: [
+        '<rootDir>/__tests__/{browser,domain,functions,project,rules,sync}/**/*.test.js',
+      ],
+      transform: {
+        '\\.js$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [['@babel/preset-env', { targets: { node: 'current' } }]],
+          },
+        ],
+      },
+      setupFiles: ['<rootDir>/__tests__/support/setupEnvironment.js'],
+    },
+    {
+      ...COMMON_CONFIG,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/__tests__/{acceptance,device,screens}/**/*.test.js',
+      ],
+      transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES})`],
+      moduleNameMapper: {
+        '\\.ttf$': '<rootDir>/__tests__/support/fontStub.js',
+      },
+      setupFiles: [
+        '<rootDir>/__tests__/support/setupEnvironment.js',
+        'react-native-gesture-handler/jestSetup.js',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupRendering.js'],
+    },
+  ],
+};
