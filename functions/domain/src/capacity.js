@@ -1,0 +1,54 @@
+import sumBy from 'lodash/sumBy.js';
+import { isAssigned } from './patientStates.js';
+
+/**
+ * Returns `{ therapist, placeFoundCount, inTreatmentCount, assignedCount, freeSlots }` for each
+ * therapist, in the given order. `freeSlots` is negative for an overbooked therapist.
+ */
+export function calculateTherapistCapacities(therapists, patients) {
+  const capacities = new Map(
+    therapists.map(therapist => [
+      therapist.id,
+      {
+        therapist,
+        placeFoundCount: 0,
+        inTreatmentCount: 0,
+        assignedCount: 0,
+        freeSlots: therapist.weeklySlots,
+      },
+    ]),
+  );
+  for (const patient of patients) {
+    const capacity = capacities.get(patient.therapistId);
+    if (capacity && isAssigned(patient)) {
+      capacity[
+        patient.state === 'in_treatment'
+          ? 'inTreatmentCount'
+          : 'placeFoundCount'
+      ] += 1;
+      capacity.assignedCount += 1;
+      capacity.freeSlots -= 1;
+    }
+  }
+  return [...capacities.values()];
+}
+
+/** Sums the free slots of active therapists. An overbooked therapist counts as 0. */
+export function sumFreeSlots(capacities) {
+  return sumBy(capacities, ({ therapist, freeSlots }) =>
+    therapist.active ? Math.max(0, freeSlots) : 0,
+  );
+}
+
+export function sumWeeklySlots(therapists) {
+  return sumBy(therapists, therapist =>
+    therapist.active ? therapist.weeklySlots : 0,
+  );
+}
+
+/** Returns a whole percentage, or null when there are no weekly slots. */
+export function calculateUtilisation(inTreatmentCount, weeklySlots) {
+  return weeklySlots === 0
+    ? null
+    : Math.round((inTreatmentCount * 100) / weeklySlots);
+}

@@ -1,0 +1,32 @@
+import isEqual from 'lodash/isEqual.js';
+import pickBy from 'lodash/pickBy.js';
+
+/** Returns the entries of `fields` whose values differ from those of `document`. */
+export function getChangedFields(document, fields) {
+  return pickBy(
+    fields,
+    (value, fieldName) => !isEqual(value, document[fieldName]),
+  );
+}
+
+/**
+ * Compares a queued update with the server's copy of its document.
+ *
+ * @returns {string} 'committed' when there is nothing left to write, 'conflict' when another
+ *   writer changed the document after `mutation.baseUpdatedAt`, otherwise 'writable'.
+ */
+export function classifyMutation(mutation, serverDocument) {
+  const { lastMutationId, updatedAt } = serverDocument;
+  const changedFields = getChangedFields(serverDocument, mutation.fields);
+  if (
+    lastMutationId === mutation.id ||
+    Object.keys(changedFields).length === 0
+  ) {
+    return 'committed';
+  }
+  // previousMutationIds lists the writes that the user saw, their own unsent ones included.
+  const isKnownWrite = mutation.previousMutationIds.includes(lastMutationId);
+  return updatedAt > mutation.baseUpdatedAt && !isKnownWrite
+    ? 'conflict'
+    : 'writable';
+}

@@ -1,0 +1,63 @@
+// A timestamp is a number of epoch milliseconds. A calendar date is a YYYY-MM-DD string.
+import moment from 'moment-timezone';
+
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+
+export function isTimeZone(name) {
+  return moment.tz.zone(name) !== null;
+}
+
+export function isCalendarDate(value) {
+  return moment.utc(value, CALENDAR_DATE_FORMAT, true).isValid();
+}
+
+/** Returns the number of days from 1970-01-01 to the date of `timestamp` in `timeZone`. */
+export function getEpochDay(timestamp, timeZone) {
+  const offsetMs = moment.tz.zone(timeZone).utcOffset(timestamp) * MINUTE_MS;
+  return Math.floor((timestamp - offsetMs) / DAY_MS);
+}
+
+export function parseEpochDay(calendarDate) {
+  return Date.parse(calendarDate) / DAY_MS;
+}
+
+function formatEpochDay(epochDay) {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function getCalendarDate(timestamp, timeZone) {
+  return formatEpochDay(getEpochDay(timestamp, timeZone));
+}
+
+/** Returns the timestamp at which `calendarDate` begins in `timeZone`. */
+export function getStartOfDay(calendarDate, timeZone) {
+  return moment.tz(calendarDate, timeZone).valueOf();
+}
+
+/**
+ * Returns the timestamp to store for a date that has no time of day. Noon stays on the same date
+ * when the practice later corrects its time zone.
+ */
+export function getNoonTimestamp(calendarDate, timeZone) {
+  return moment.tz(`${calendarDate}T12:00`, timeZone).valueOf();
+}
+
+export function addDays(calendarDate, dayCount) {
+  return formatEpochDay(parseEpochDay(calendarDate) + dayCount);
+}
+
+export function countDaysBetween(startDate, endDate) {
+  return parseEpochDay(endDate) - parseEpochDay(startDate);
+}
+
+/** Returns the age in completed years. */
+export function calculateAge(birthDate, today) {
+  const yearDifference =
+    Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  const isBeforeBirthday = today.slice(5) < birthDate.slice(5);
+  return isBeforeBirthday ? yearDifference - 1 : yearDifference;
+}

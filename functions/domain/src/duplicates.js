@@ -1,0 +1,25 @@
+import { transliterateText } from './text.js';
+
+function normalizeName(name) {
+  return transliterateText(name).replace(/\s+/g, '');
+}
+
+/** Returns a key that is equal for the same name and birth date, ignoring case and spacing. */
+export function getDuplicateKey({ lastName, firstName, birthDate }) {
+  return [
+    normalizeName(lastName),
+    normalizeName(firstName),
+    birthDate ?? '',
+  ].join('|');
+}
+
+/** Returns another patient with the name and birth date of `candidate`, or undefined. */
+export function findDuplicatePatient(patients, candidate) {
+  const candidateKey = getDuplicateKey(candidate);
+  return patients.find(
+    patient =>
+      patient.id !== candidate.id &&
+      patient.birthDate === candidate.birthDate &&
+      getDuplicateKey(patient) === candidateKey,
+  );
+}
