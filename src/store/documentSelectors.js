@@ -1,0 +1,65 @@
+// Screens see cached documents with the queued mutations applied on top.
+import { createSelector } from 'reselect';
+import { applyMutations } from '../sync/mutations';
+
+function createDocumentMapSelector(collectionName) {
+  return createSelector(
+    [state => state.tables[collectionName], state => state.tables.mutations],
+    (documents, mutations) =>
+      applyMutations(
+        documents,
+        [...mutations.values()].filter(
+          mutation => mutation.collectionName === collectionName,
+        ),
+      ),
+  );
+}
+
+export const selectPatientsById = createDocumentMapSelector('patients');
+export const selectPrescriptionsById =
+  createDocumentMapSelector('prescriptions');
+export const selectContactsById = createDocumentMapSelector('contacts');
+export const selectTherapistsById = createDocumentMapSelector('therapists');
+
+const DOCUMENT_MAP_SELECTORS = {
+  patients: selectPatientsById,
+  prescriptions: selectPrescriptionsById,
+  contacts: selectContactsById,
+  therapists: selectTherapistsById,
+};
+
+export function selectDocument(state, collectionName, id) {
+  return DOCUMENT_MAP_SELECTORS[collectionName](state).get(id);
+}
+
+const NO_DOCUMENTS = [];
+
+function groupByPatientId(documents) {
+  const groups = new Map();
+  for (const document of documents.values()) {
+    const group = groups.get(document.patientId);
+    if (group) {
+      group.push(document);
+    } else {
+      groups.set(document.patientId, [document]);
+    }
+  }
+  return groups;
+}
+
+export const selectPrescriptionsByPatientId = createSelector(
+  [selectPrescriptionsById],
+  groupByPatientId,
+);
+export const selectContactsByPatientId = createSelector(
+  [selectContactsById],
+  groupByPatientId,
+);
+
+export function selectPatientPrescriptions(state, patientId) {
+  return selectPrescriptionsByPatientId(state).get(patientId) ?? NO_DOCUMENTS;
+}
+
+export function selectPatientContacts(state, patientId) {
+  return selectContactsByPatientId(state).get(patientId) ?? NO_DOCUMENTS;
+}

@@ -1,0 +1,64 @@
+import {
+  isPrescriptionNeeded,
+  summarizePrescriptions,
+} from '@nextword/domain/prescriptions';
+import { getNextReminderAt } from '@nextword/domain/reminders';
+import {
+  filterPatientsByTab,
+  sortPatients,
+} from '@nextword/domain/waitingList';
+import { createSelector } from 'reselect';
+import {
+  selectPatientContacts,
+  selectPatientPrescriptions,
+  selectPatientsById,
+} from './documentSelectors';
+import { filterByLocation } from './locationSelectors';
+import { selectCalendar } from './practiceSelectors';
+
+/** (state, locationId): the location's patients in every state. */
+export const selectLocationPatients = createSelector(
+  [selectPatientsById, (state, locationId) => locationId],
+  filterByLocation,
+);
+
+/** (state, locationId, tab, sortOrder = 'priority') */
+export const selectSortedPatients = createSelector(
+  [
+    (state, locationId) => selectLocationPatients(state, locationId),
+    (state, locationId, tab) => tab,
+    (state, locationId, tab, sortOrder = 'priority') => sortOrder,
+    state => selectCalendar(state),
+  ],
+  (patients, tab, sortOrder, calendar) =>
+    sortPatients(filterPatientsByTab(patients, tab), sortOrder, calendar),
+);
+
+/** Returns a waiting patient's position at their location, starting at 1. */
+export function selectQueuePosition(state, patient) {
+  return (
+    selectSortedPatients(state, patient.locationId, 'waiting').findIndex(
+      ({ id }) => id === patient.id,
+    ) + 1
+  );
+}
+
+/** Returns what a patient's badges show. Read it with useShallowSelector. */
+export function selectPatientWarnings(state, patient) {
+  const calendar = selectCalendar(state);
+  const prescriptions = selectPatientPrescriptions(state, patient.id);
+  const summary = summarizePrescriptions(patient, prescriptions, calendar);
+  return {
+    prescriptionStatus: summary?.status,
+    remainingDays: summary?.remainingDays,
+    needsPrescription: isPrescriptionNeeded(
+      patient,
+      prescriptions,
+      calendar.today,
+    ),
+    nextReminderAt: getNextReminderAt(
+      patient,
+      selectPatientContacts(state, patient.id),
+    ),
+  };
+}

@@ -1,0 +1,113 @@
+import { recordSyncTime } from './createSnapshotWriter';
+import { runConnection } from './runConnection';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30000;
+
+// A connection that lasted this long ends the backoff.
+const STABLE_CONNECTION_MS = 60000;
+
+const ACCESS_ENDED_CODES = [
+  'member_disabled',
+  'member_removed',
+  'unauthenticated',
+];
+
+/** Keeps one connection open while the phone has a network, and reopens it after any failure. */
+export function maintainConnection({
+  api,
+  localData,
+  resultWaiters,
+  memberId,
+  connectivity,
+  onAccessEnded,
+}) {
+  const { store } = localData;
+  let hasNetwork = null;
+  let controller = null;
+  let retryTimer = null;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+
+  function closeConnection() {
+    controller?.abort();
+    clearTimeout(retryTimer);
+  }
+
+  function markOffline(connectionErrorCode) {
+    if (
+      store.getState().connectionStatus === 'online' &&
+      connectionErrorCode === 'network'
+    ) {
+      localData
+        .update(recordSyncTime)
+        .catch(error => store.setState({ connectionErrorCode: error.code }));
+    }
+    store.setState({ connectionStatus: 'offline', connectionErrorCode });
+    resultWaiters.releaseAllWaiters();
+  }
+
+  function scheduleRetry(connectionDurationMs) {
+    if (connectionDurationMs >= STABLE_CONNECTION_MS) {
+      retryDelayMs = MIN_RETRY_DELAY_MS;
+    }
+    retryTimer = setTimeout(openConnection, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  function openConnection() {
+    closeConnection();
+    controller = new AbortController();
+    const { signal } = controller;
+    const openedAt = Date.now();
+
+    function fail(error) {
+      if (signal.aborted) {
+        return;
+      }
+      closeConnection();
+      if (ACCESS_ENDED_CODES.includes(error.code)) {
+        onAccessEnded(error.code);
+      } else if (error.code === 'access_changed') {
+        openConnection();
+      } else {
+        markOffline(error.code ?? 'unexpected');
+        scheduleRetry(Date.now() - openedAt);
+      }
+    }
+
+    runConnection({
+      api,
+      localData,
+      resultWaiters,
+      memberId,
+      signal,
+      fail,
+    }).catch(fail);
+  }
+
+  function reconnect() {
+    retryDelayMs = MIN_RETRY_DELAY_MS;
+    if (hasNetwork) {
+      openConnection();
+    } else {
+      closeConnection();
+      markOffline('network');
+    }
+  }
+
+  const unsubscribe = connectivity.subscribe(isConnected => {
+    if (isConnected !== hasNetwork) {
+      hasNetwork = isConnected;
+      reconnect();
+    }
+  });
+
+  function stop() {
+    unsubscribe();
+    hasNetwork = false;
+    closeConnection();
+    resultWaiters.releaseAllWaiters();
+  }
+
+  return { reconnect, stop };
+}

@@ -1,0 +1,47 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../utils/AppError';
+import { migrateDatabase } from './migrations';
+import { createDraft, loadTables } from './recordStorage';
+
+/** Loads the database into a store. `update` is the only way to change either one's tables. */
+export async function openLocalData(database) {
+  await migrateDatabase(database);
+  const tables = await loadTables(database);
+  const store = createStore(() => ({
+    tables,
+    now: Date.now(),
+    connectionStatus: 'connecting',
+    connectionErrorCode: null,
+  }));
+  let lastUpdate = Promise.resolve();
+
+  async function commitDraft(editDraft) {
+    const draft = createDraft(store.getState().tables);
+    editDraft(draft);
+    if (draft.statements.length === 0) {
+      return;
+    }
+    try {
+      await database.executeBatch(draft.statements);
+    } catch (cause) {
+      throw new AppError('storage_failed', 'The database write failed', {
+        cause,
+      });
+    }
+    store.setState({ tables: draft.tables });
+  }
+
+  /** Runs `editDraft(draft)` as one transaction. The store changes only after SQLite commits. */
+  function update(editDraft) {
+    const result = lastUpdate.then(() => commitDraft(editDraft));
+    lastUpdate = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function close() {
+    await lastUpdate;
+    await database.close();
+  }
+
+  return { store, update, close };
+}

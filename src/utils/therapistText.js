@@ -1,0 +1,5 @@
+export function formatSpecialties(t, therapist) {
+  return therapist.specialties
+    .map(group => t(`diagnosisGroups.${group}`))
+    .join(', ');
+}
