@@ -1,0 +1,9 @@
+export { DateField } from './DateField';
+export { FormCheckboxField } from './FormCheckboxField';
+export { FormChipField } from './FormChipField';
+export { FormController } from './FormController';
+export { FormDateField } from './FormDateField';
+export { FormLayout } from './FormLayout';
+export { FormSegmentedField } from './FormSegmentedField';
+export { FormSheet } from './FormSheet';
+export { FormTextField } from './FormTextField';

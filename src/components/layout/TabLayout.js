@@ -1,0 +1,39 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../theme';
+import { LocationSwitcher } from '../locations/LocationSwitcher';
+import { Column, FloatingButton, Text } from '../ui';
+import { BottomInsetContext } from './ContentArea';
+import { HeaderBar } from './HeaderBar';
+
+/** Returns the distance between the floating tab bar and the bottom of the window. */
+export function useTabBarOffset() {
+  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+}
+
+/** The frame of a tab's screen. `floatingAction` holds the props of an optional FloatingButton. */
+export function TabLayout({
+  title,
+  showLocation = true,
+  actions,
+  floatingAction,
+  children,
+}) {
+  const bottomInset = useTabBarOffset() + sizes.tabBar;
+  return (
+    <Column fill>
+      <HeaderBar>
+        <Column fill>
+          <Text variant="headline" role="heading">
+            {title}
+          </Text>
+          {showLocation && <LocationSwitcher />}
+        </Column>
+        {actions}
+      </HeaderBar>
+      <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
+      {floatingAction && (
+        <FloatingButton bottom={bottomInset + spacing.md} {...floatingAction} />
+      )}
+    </Column>
+  );
+}

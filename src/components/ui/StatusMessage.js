@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Card } from './Card';
+import { Column } from './Column';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+/** An empty, error or not-permitted state. The children are the buttons for what to do next. */
+export function StatusMessage({ icon, tone, title, message, children }) {
+  return (
+    <Card style={styles.card}>
+      <Column gap="md" align="center">
+        <IconTile large icon={icon} tone={tone} />
+        <Text variant="title" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="secondaryText" align="center" style={styles.message}>
+          {message}
+        </Text>
+      </Column>
+      {children && <Column gap="sm">{children}</Column>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xl },
+  message: { maxWidth: 280 },
+});

@@ -1,0 +1,50 @@
+import { createContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme';
+import { Toast } from './Toast';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
+
+/** Provides `showToast({ message, tone, action })`. */
+export const ToastContext = createContext(null);
+
+export function ToastHost({ children }) {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isBrief = toast.tone === 'success' && !toast.action;
+    const timer = setTimeout(
+      () => setToast(null),
+      isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+          <Toast {...toast} onClose={() => setToast(null)} />
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

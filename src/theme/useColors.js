@@ -1,0 +1,5 @@
+import { useTheme } from 'react-native-paper';
+
+export function useColors() {
+  return useTheme().colors;
+}
