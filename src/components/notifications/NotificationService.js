@@ -1,0 +1,3 @@
+export function NotificationService() {
+  return null;
+}

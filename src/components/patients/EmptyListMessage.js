@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { DEFAULT_FILTER } from '../../hooks/usePatientList';
+import { useSelector } from '../../hooks/useSync';
+import { selectLocationPatients } from '../../store/patientSelectors';
+import { Button, StatusMessage } from '../ui';
+import { NoPatientsMessage } from './NoPatientsMessage';
+import { STATE_APPEARANCES } from './stateAppearance';
+
+export function EmptyListMessage({ locationId, filter, onChangeFilter }) {
+  const { t } = useTranslation();
+  const hasPatients = useSelector(
+    state => selectLocationPatients(state, locationId).length > 0,
+  );
+  const { tab, query, priorities, prescriptionStatuses } = filter;
+  const isSearching = query.trim() !== '';
+  const isFiltering = priorities.length + prescriptionStatuses.length > 0;
+
+  if (!hasPatients) {
+    return <NoPatientsMessage />;
+  }
+  if (!isSearching && !isFiltering) {
+    return (
+      <StatusMessage
+        {...STATE_APPEARANCES[tab === 'all' ? 'waiting' : tab]}
+        title={t(`waitingList.emptyTitle.${tab}`)}
+        message={t(`waitingList.emptyMessage.${tab}`)}
+      />
+    );
+  }
+  return (
+    <StatusMessage
+      icon="magnify"
+      tone="neutral"
+      title={t('waitingList.noMatchTitle')}
+      message={t('waitingList.noMatchMessage', { tab: t(`states.${tab}`) })}
+    >
+      {isSearching && tab !== 'all' && (
+        <Button
+          variant="tonal"
+          label={t('waitingList.searchAll')}
+          onPress={() => onChangeFilter({ tab: 'all' })}
+        />
+      )}
+      {isSearching && tab !== 'archived' && (
+        <Button
+          variant="tonal"
+          label={t('waitingList.searchArchive')}
+          onPress={() => onChangeFilter({ tab: 'archived' })}
+        />
+      )}
+      {isFiltering && (
+        <Button
+          variant="tonal"
+          label={t('waitingList.clearFilter')}
+          onPress={() => onChangeFilter({ ...DEFAULT_FILTER, tab, query })}
+        />
+      )}
+    </StatusMessage>
+  );
+}

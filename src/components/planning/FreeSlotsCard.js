@@ -1,0 +1,3 @@
+export function FreeSlotsCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrescriptionsCard() {
+  return null;
+}

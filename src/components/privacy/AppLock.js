@@ -1,0 +1,3 @@
+export function AppLock({ children }) {
+  return children;
+}

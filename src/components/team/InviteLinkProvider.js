@@ -1,0 +1,3 @@
+export function InviteLinkProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function InviteNotice() {
+  return null;
+}
