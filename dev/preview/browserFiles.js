@@ -1,0 +1,3 @@
+import { createFakeFiles } from '../fakes/createFakeFiles.js';
+
+export const browserFiles = createFakeFiles();

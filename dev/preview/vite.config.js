@@ -1,0 +1,44 @@
+import { defineConfig, transformWithOxc } from 'vite';
+import { FIREBASE_CONFIG, HOST, PORTS } from '../services/settings.js';
+
+// Libraries ship their browser variants as .web.js files. The app itself has none.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
+
+const jsxInJsFiles = {
+  name: 'jsx-in-js-files',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: /\.js$/, exclude: /node_modules/ } },
+    handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
+  },
+};
+
+export default defineConfig({
+  root: 'dev/preview',
+  cacheDir: '../../build/vite-cache',
+  plugins: [jsxInJsFiles],
+  define: {
+    global: 'globalThis',
+    __DEV__: 'true',
+    'import.meta.env.FIREBASE_CONFIG': JSON.stringify(FIREBASE_CONFIG),
+  },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: EXTENSIONS,
+    // Vite's default also reads jsnext:main, which gives moment and its locales different copies.
+    mainFields: ['browser', 'module', 'main'],
+  },
+  optimizeDeps: {
+    include: ['react/jsx-runtime'],
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx', '.ttf': 'empty' },
+      resolve: { extensions: EXTENSIONS },
+    },
+  },
+  server: {
+    host: HOST,
+    port: PORTS.preview,
+    strictPort: true,
+    proxy: { '^/inbox$': `http://${HOST}:${PORTS.inbox}` },
+  },
+});

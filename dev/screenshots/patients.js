@@ -1,0 +1,87 @@
+import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
+
+function findPatientRow({ app }, index) {
+  return app.getByRole('button').and(app.getByTestId('patient-row')).nth(index);
+}
+
+async function swipeLeft(page, row) {
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+async function captureList(preview, capture) {
+  const { page, t, press, fill } = preview;
+  await press(t('titles.waitingList'), 'tab');
+  await capture('list');
+  await swipeLeft(page, findPatientRow(preview, 1));
+  await capture('list-swiped');
+
+  await press(t('waitingList.filter', { count: 0 }));
+  await capture('filter');
+  await press(t('common.close'));
+  await press(t('waitingList.sort'));
+  await capture('sort');
+  await press(t('common.close'));
+
+  await fill(t('common.search'), 'xyz');
+  await capture('no-match');
+  await press(t('common.clearSearch'));
+}
+
+async function captureDetail(preview, capture) {
+  const { app, t, press } = preview;
+  await findPatientRow(preview, 0).click();
+  await capture('detail');
+  await app
+    .getByText(t('fields.consent'), { exact: true })
+    .scrollIntoViewIfNeeded();
+  await capture('detail-end');
+
+  await press(t('stateActions.place_found'));
+  await press(/Tim Berger/, 'radio');
+  await capture('assign-overbooked');
+  await press(t('common.close'));
+
+  await press(t('common.moreActions'));
+  await capture('menu');
+  await press(t('stateActions.archived'));
+  await capture('archive');
+  await press(t('common.close'));
+  await press(t('common.back'));
+}
+
+async function captureForm({ t, press, fill, findByRole }, capture) {
+  await press(t('patientForm.addTitle'));
+  await fill(t('fields.firstName'), 'Mia');
+  await fill(t('fields.lastName'), 'Müller');
+  await fill(
+    t('common.optional', { label: t('fields.birthDate') }),
+    '15032021',
+  );
+  await press(
+    `${t('weekdays.tue')} ${t('recurringTimes.afternoon')}`,
+    'checkbox',
+  );
+  await press(t('patientForm.save'));
+  await capture('form-error');
+  await findByRole(
+    'checkbox',
+    t('patientForm.consent'),
+  ).scrollIntoViewIfNeeded();
+  await capture('form-end');
+  await press(t('common.back'));
+  await capture('form-discard');
+}
+
+export async function runScenario(preview, capture) {
+  await signInToDemoPractice(preview);
+  await capture('dashboard');
+  await preview.press(preview.t('titles.more'), 'tab');
+  await capture('more');
+  await captureList(preview, capture);
+  await captureDetail(preview, capture);
+  await captureForm(preview, capture);
+}
