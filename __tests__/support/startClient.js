@@ -1,0 +1,40 @@
+import once from 'lodash/once';
+import { createSession } from '../../src/session/createSession';
+import { ALL_LOCATIONS } from '../../src/store/locationSelectors';
+import { selectIsPracticeLoaded } from '../../src/store/practiceSelectors';
+import { selectIsLocationLoaded } from '../../src/store/syncSelectors';
+import { createSignedInPhone } from './createPhone';
+import { registerCleanup } from './registerCleanup';
+import { waitUntil } from './waitUntil';
+
+/** Runs the production session and sync on `phone`, without the user interface. */
+export async function startClient(phone, api = phone.createApi()) {
+  const session = createSession({ api, device: phone.device });
+  const stop = once(async () => {
+    await session.stop();
+    await api.dispose();
+  });
+  registerCleanup(stop);
+  await session.start();
+
+  const { sync } = session.store.getState();
+  return {
+    phone,
+    api,
+    session,
+    sync,
+    stop,
+    select: (selector, ...args) => selector(sync.store.getState(), ...args),
+  };
+}
+
+/** Starts a client for `member` on a new phone and waits for its first sync. */
+export async function startSyncedClient(member) {
+  const client = await startClient(await createSignedInPhone(member));
+  await waitUntil(
+    () =>
+      client.select(selectIsPracticeLoaded) &&
+      client.select(selectIsLocationLoaded, ALL_LOCATIONS),
+  );
+  return client;
+}
