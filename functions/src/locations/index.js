@@ -1,1 +1,6 @@
-export {};
+import { defineCallable } from '../common/runtime.js';
+import { handleMovePatient } from './movePatient.js';
+import { handleMoveTherapist } from './moveTherapist.js';
+
+export const movePatient = defineCallable(handleMovePatient);
+export const moveTherapist = defineCallable(handleMoveTherapist);
