@@ -1,6 +1,23 @@
 import minBy from 'lodash/minBy.js';
-import { getEpochDay, parseEpochDay } from './dates.js';
+import sortBy from 'lodash/sortBy.js';
+import moment from 'moment-timezone';
+import {
+  addDays,
+  getCalendarDate,
+  getEpochDay,
+  parseEpochDay,
+} from './dates.js';
 import { isArchived } from './patientStates.js';
+
+export const REMINDER_GROUPS = ['overdue', 'today', 'upcoming'];
+export const DEFAULT_REMINDER_TIME = '09:00';
+
+const PRESET_DURATIONS = {
+  tomorrow: { days: 1 },
+  week: { weeks: 1 },
+  month: { months: 1 },
+};
+export const REMINDER_PRESETS = Object.keys(PRESET_DURATIONS);
 
 export function hasOpenReminder(contact) {
   return contact.reminderAt !== null && !contact.reminderDone;
@@ -23,4 +40,61 @@ export function getNextReminderAt(patient, contacts) {
   return (
     minBy(contacts.filter(hasOpenReminder), 'reminderAt')?.reminderAt ?? null
   );
+}
+
+/** A reminder is due for the whole of its calendar date, and afterwards. */
+export function isReminderDue(reminderAt, calendar) {
+  return getReminderGroup(reminderAt, calendar) !== 'upcoming';
+}
+
+/** Returns `{ contact, patient }` for each open reminder of a patient who is not archived, earliest first. */
+export function listOpenReminders(contacts, patientsById) {
+  const reminders = contacts
+    .filter(hasOpenReminder)
+    .map(contact => ({ contact, patient: patientsById.get(contact.patientId) }))
+    .filter(({ patient }) => patient && !isArchived(patient));
+  return sortBy(reminders, ['contact.reminderAt', 'contact.id']);
+}
+
+/** Returns the due reminders of members other than `memberId` that no later contact follows. */
+export function filterTeamReminders(
+  reminders,
+  { memberId, contactsByPatientId, calendar },
+) {
+  return reminders.filter(
+    ({ contact }) =>
+      contact.memberId !== memberId &&
+      isReminderDue(contact.reminderAt, calendar) &&
+      !contactsByPatientId
+        .get(contact.patientId)
+        .some(({ at }) => at > contact.at),
+  );
+}
+
+/** Returns the calendar `date` and the HH:mm `time` of `reminderAt` in `timeZone`. */
+export function splitReminderAt(reminderAt, timeZone) {
+  return {
+    date: getCalendarDate(reminderAt, timeZone),
+    time: moment.tz(reminderAt, timeZone).format(moment.HTML5_FMT.TIME),
+  };
+}
+
+/** The inverse of splitReminderAt. */
+export function buildReminderAt({ date, time }, timeZone) {
+  return moment.tz(`${date}T${time}`, timeZone).valueOf();
+}
+
+/** @param {string} preset One of REMINDER_PRESETS. */
+export function getPresetDate(preset, today) {
+  return moment
+    .utc(today)
+    .add(PRESET_DURATIONS[preset])
+    .format(moment.HTML5_FMT.DATE);
+}
+
+/** Adds one day, counted from `today` for an overdue reminder, and keeps the time of day. */
+export function getSnoozedReminderAt(reminderAt, { today, timeZone }) {
+  const { date, time } = splitReminderAt(reminderAt, timeZone);
+  const startDate = date < today ? today : date;
+  return buildReminderAt({ date: addDays(startDate, 1), time }, timeZone);
 }

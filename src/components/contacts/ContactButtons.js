@@ -4,7 +4,7 @@ import { Button, Row } from '../ui';
 
 export function ContactButtons({ patient }) {
   const { t } = useTranslation();
-  const { callPatient } = useContactActions();
+  const { callPatient, logContact, contactSheet } = useContactActions();
   return (
     <Row wrap>
       <Button
@@ -16,6 +16,15 @@ export function ContactButtons({ patient }) {
         disabled={!patient.phone}
         onPress={() => callPatient(patient)}
       />
+      <Button
+        compact
+        fill
+        variant="tonal"
+        icon="message-plus-outline"
+        label={t('contactForm.addTitle')}
+        onPress={() => logContact(patient)}
+      />
+      {contactSheet}
     </Row>
   );
 }

@@ -1,0 +1,66 @@
+import { CONTACT_CHANNELS, CONTACT_OUTCOMES } from '@nextword/domain/constants';
+import { getFullName } from '@nextword/domain/text';
+import { useTranslation } from 'react-i18next';
+import { useContactForm } from '../../hooks/useContactForm';
+import {
+  FormChipField,
+  FormSegmentedField,
+  FormSheet,
+  FormTextField,
+} from '../forms';
+import { CompleteRemindersField } from './CompleteRemindersField';
+import { OUTCOME_APPEARANCES } from './outcomeAppearance';
+import { ReminderField } from './ReminderField';
+
+/** Edits `contact`, or logs a new contact with `patient`. `onSaved` is optional. */
+export function ContactSheet({ patient, contact, onSaved, onClose }) {
+  const { t } = useTranslation();
+  const { form, dueReminderCount } = useContactForm({
+    patient,
+    contact,
+    onSaved(fields) {
+      onClose();
+      onSaved?.(fields);
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(contact ? 'contactForm.editTitle' : 'contactForm.addTitle')}
+      subtitle={getFullName(patient)}
+      saveLabel={t('contactForm.save')}
+      onClose={onClose}
+    >
+      <FormSegmentedField
+        form={form}
+        name="channel"
+        label={t('fields.channel')}
+        options={CONTACT_CHANNELS.map(value => ({
+          value,
+          label: t(`contactChannels.${value}`),
+        }))}
+      />
+      <FormChipField
+        form={form}
+        name="outcome"
+        label={t('fields.outcome')}
+        options={CONTACT_OUTCOMES.map(value => ({
+          value,
+          label: t(`contactOutcomes.${value}`),
+          icon: OUTCOME_APPEARANCES[value].icon,
+        }))}
+      />
+      {dueReminderCount > 0 && (
+        <CompleteRemindersField form={form} reminderCount={dueReminderCount} />
+      )}
+      <FormTextField
+        form={form}
+        name="note"
+        multiline
+        label={t('common.optional', { label: t('fields.note') })}
+      />
+      <ReminderField form={form} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,50 @@
+// Reminders span all of the member's locations, so that the location switcher hides none.
+import {
+  filterTeamReminders,
+  isReminderDue,
+  listOpenReminders,
+} from '@nextword/domain/reminders';
+import { createSelector } from 'reselect';
+import {
+  selectContactsById,
+  selectContactsByPatientId,
+  selectPatientsById,
+} from './documentSelectors';
+import { selectCalendar } from './practiceSelectors';
+
+const selectMemberId = state => state.memberId;
+
+const selectOpenReminders = createSelector(
+  [selectContactsById, selectPatientsById],
+  (contactsById, patientsById) =>
+    listOpenReminders([...contactsById.values()], patientsById),
+);
+
+export const selectOwnReminders = createSelector(
+  [selectOpenReminders, selectMemberId],
+  (reminders, memberId) =>
+    reminders.filter(({ contact }) => contact.memberId === memberId),
+);
+
+export const selectOwnDueReminders = createSelector(
+  [selectOwnReminders, selectCalendar],
+  (reminders, calendar) =>
+    reminders.filter(({ contact }) =>
+      isReminderDue(contact.reminderAt, calendar),
+    ),
+);
+
+export function selectDueReminderCount(state) {
+  return selectOwnDueReminders(state).length;
+}
+
+export const selectTeamReminders = createSelector(
+  [
+    selectOpenReminders,
+    selectMemberId,
+    selectContactsByPatientId,
+    selectCalendar,
+  ],
+  (reminders, memberId, contactsByPatientId, calendar) =>
+    filterTeamReminders(reminders, { memberId, contactsByPatientId, calendar }),
+);
