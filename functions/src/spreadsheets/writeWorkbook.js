@@ -1,0 +1,86 @@
+import { getWallClockDate } from '@nextword/domain/spreadsheets';
+
+const DATE_FORMATS = { en: 'dd/mm/yyyy', de: 'dd.mm.yyyy' };
+const TEXT_FORMAT = '@';
+
+const HEADER_HEIGHT = 22;
+const HEADER_STYLE = {
+  font: { name: 'Calibri', size: 11, bold: true, color: { argb: 'FFFFFFFF' } },
+  fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FF005F73' } },
+  alignment: { vertical: 'middle' },
+};
+
+function getNumberFormat(type = 'text', language) {
+  const numberFormats = {
+    text: TEXT_FORMAT,
+    date: DATE_FORMATS[language],
+    dateTime: `${DATE_FORMATS[language]} hh:mm`,
+  };
+  return numberFormats[type];
+}
+
+// exceljs writes a Date's UTC fields, and writes every string as text, even one that starts with =.
+function convertValue(value, type, timeZone) {
+  if (value === null || value === undefined || value === '') {
+    return null;
+  }
+  switch (type) {
+    case 'date':
+      return new Date(value);
+    case 'dateTime':
+      return getWallClockDate(value, timeZone);
+    case 'number':
+      return value;
+    default:
+      return String(value);
+  }
+}
+
+function addSheet(workbook, { name, columns, rows }, { language, timeZone }) {
+  const worksheet = workbook.addWorksheet(name, {
+    views: [{ state: 'frozen', ySplit: 1 }],
+    pageSetup: { orientation: 'landscape', fitToPage: true, fitToHeight: 0 },
+  });
+  worksheet.columns = columns.map(({ header, width, type }) => ({
+    header,
+    width,
+    style: { numFmt: getNumberFormat(type, language) },
+  }));
+  worksheet.autoFilter = {
+    from: { row: 1, column: 1 },
+    to: { row: rows.length + 1, column: columns.length },
+  };
+
+  const headerRow = worksheet.getRow(1);
+  headerRow.height = HEADER_HEIGHT;
+  headerRow.eachCell(cell => {
+    cell.style = HEADER_STYLE;
+  });
+
+  for (const row of rows) {
+    worksheet.addRow(
+      columns.map(({ type }, index) =>
+        convertValue(row[index], type, timeZone),
+      ),
+    );
+  }
+}
+
+/**
+ * Returns an .xlsx file as base64.
+ *
+ * @param {object[]} sheets Each is `{ name, columns: [{ header, width, type }], rows }`. A row is an
+ *   array of values, with null for an empty cell. `type` is 'text' (the default), 'number', 'date'
+ *   (a calendar date) or 'dateTime' (a timestamp, written as the time in `timeZone`).
+ */
+export async function writeWorkbook(sheets, { language, timeZone }) {
+  // Imported on demand, so that functions without a workbook start quickly.
+  const { default: ExcelJS } = await import('exceljs');
+  const workbook = new ExcelJS.Workbook();
+  workbook.creator = 'Nextword';
+  for (const sheet of sheets) {
+    addSheet(workbook, sheet, { language, timeZone });
+  }
+  const buffer = await workbook.xlsx.writeBuffer();
+  return buffer.toString('base64');
+}
