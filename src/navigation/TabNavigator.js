@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from '../hooks/useSync';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { WaitingListScreen } from '../screens/patients/WaitingListScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { TherapistsScreen } from '../screens/therapists/TherapistsScreen';
+import { selectDueReminderCount } from '../store/reminderSelectors';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator();
@@ -14,6 +17,7 @@ function renderTabBar(props) {
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const dueReminderCount = useSelector(selectDueReminderCount);
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen
@@ -30,6 +34,15 @@ export function TabNavigator() {
         options={{
           title: t('titles.waitingList'),
           icon: 'format-list-bulleted',
+        }}
+      />
+      <Tab.Screen
+        name="Reminders"
+        component={RemindersScreen}
+        options={{
+          title: t('titles.reminders'),
+          icon: 'bell-outline',
+          tabBarBadge: dueReminderCount,
         }}
       />
       <Tab.Screen

@@ -1,6 +1,12 @@
+import groupBy from 'lodash/groupBy.js';
 import minBy from 'lodash/minBy.js';
+import orderBy from 'lodash/orderBy.js';
+import partition from 'lodash/partition.js';
 import { countDaysBetween } from './dates.js';
 import { isArchived } from './patientStates.js';
+import { foldText } from './text.js';
+
+const MAX_SUGGESTIONS = 8;
 
 export function isPrescriptionOpen(prescription) {
   return prescription.closedReason === null;
@@ -36,10 +42,13 @@ export function summarizePrescriptions(patient, prescriptions, calendar) {
   };
 }
 
+export function isPrescriptionUsable(prescription, today) {
+  return isPrescriptionOpen(prescription) && prescription.validUntil >= today;
+}
+
 export function hasUsablePrescription(prescriptions, today) {
-  return prescriptions.some(
-    prescription =>
-      isPrescriptionOpen(prescription) && prescription.validUntil >= today,
+  return prescriptions.some(prescription =>
+    isPrescriptionUsable(prescription, today),
   );
 }
 
@@ -48,4 +57,49 @@ export function isPrescriptionNeeded(patient, prescriptions, today) {
     patient.state === 'place_found' &&
     !hasUsablePrescription(prescriptions, today)
   );
+}
+
+/** Counts patients by their worst status, as the waiting list's filter selects them. */
+export function countPatientsByPrescriptionStatus(
+  patients,
+  prescriptionsByPatientId,
+  calendar,
+) {
+  const counts = { valid: 0, expiring: 0, expired: 0 };
+  for (const patient of patients) {
+    const prescriptions = prescriptionsByPatientId.get(patient.id) ?? [];
+    const summary = summarizePrescriptions(patient, prescriptions, calendar);
+    if (summary) {
+      counts[summary.status] += 1;
+    }
+  }
+  return counts;
+}
+
+/** Returns the open prescriptions, earliest validUntil first, then the closed ones, newest first. */
+export function sortPrescriptions(prescriptions) {
+  const [open, closed] = partition(prescriptions, isPrescriptionOpen);
+  return [
+    ...orderBy(open, ['validUntil', 'id']),
+    ...orderBy(closed, ['issueDate', 'id'], 'desc'),
+  ];
+}
+
+/** Returns the distinct values of the text field `fieldName`, the most frequent first. */
+export function listUsedValues(prescriptions, fieldName) {
+  const values = prescriptions
+    .map(prescription => prescription[fieldName])
+    .filter(Boolean);
+  const groups = Object.values(groupBy(values, value => value.toLowerCase()));
+  return orderBy(groups, ['length', 0], ['desc', 'asc']).map(
+    ([firstValue]) => firstValue,
+  );
+}
+
+/** Returns the `usedValues` that complete `text`, ignoring case and accents. */
+export function filterSuggestions(usedValues, text) {
+  const query = foldText(text.trim());
+  return usedValues
+    .filter(value => value !== text && foldText(value).includes(query))
+    .slice(0, MAX_SUGGESTIONS);
 }

@@ -1,3 +1,42 @@
-export function ContactLogCard() {
-  return null;
+import orderBy from 'lodash/orderBy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from '../../hooks/useSync';
+import { selectPatientContacts } from '../../store/documentSelectors';
+import { Card, DividedList, LinkButton, Text } from '../ui';
+import { ContactEntry } from './ContactEntry';
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_SIZE = 20;
+
+export function ContactLogCard({ patient }) {
+  const { t } = useTranslation();
+  const contacts = useSelector(selectPatientContacts, patient.id);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const visibleContacts = orderBy(contacts, 'at', 'desc').slice(0, rowCount);
+  const nextPageSize = Math.min(contacts.length - rowCount, PAGE_SIZE);
+
+  return (
+    <Card title={t('contactLog.title')}>
+      {contacts.length === 0 ? (
+        <Text color="secondaryText">{t('contactLog.empty')}</Text>
+      ) : (
+        <DividedList>
+          {visibleContacts.map(contact => (
+            <ContactEntry
+              key={contact.id}
+              patient={patient}
+              contact={contact}
+            />
+          ))}
+          {nextPageSize > 0 && (
+            <LinkButton
+              label={t('contactLog.showOlder', { count: nextPageSize })}
+              onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+            />
+          )}
+        </DividedList>
+      )}
+    </Card>
+  );
 }

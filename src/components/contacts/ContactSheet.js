@@ -1,5 +1,6 @@
 import { CONTACT_CHANNELS, CONTACT_OUTCOMES } from '@nextword/domain/constants';
 import { getFullName } from '@nextword/domain/text';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContactForm } from '../../hooks/useContactForm';
 import {
@@ -15,9 +16,10 @@ import { ReminderField } from './ReminderField';
 /** Edits `contact`, or logs a new contact with `patient`. `onSaved` is optional. */
 export function ContactSheet({ patient, contact, onSaved, onClose }) {
   const { t } = useTranslation();
+  const [baseContact] = useState(contact);
   const { form, dueReminderCount } = useContactForm({
     patient,
-    contact,
+    contact: baseContact,
     onSaved(fields) {
       onClose();
       onSaved?.(fields);

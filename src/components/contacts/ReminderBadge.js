@@ -1,13 +1,8 @@
 import { getReminderGroup } from '@nextword/domain/reminders';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useCalendar } from '../../hooks/useSync';
+import { GROUP_APPEARANCES } from '../reminders/groupAppearance';
 import { Badge } from '../ui';
-
-const APPEARANCES = {
-  overdue: { tone: 'error', icon: 'bell-alert-outline' },
-  today: { tone: 'primary', icon: 'bell-outline' },
-  upcoming: { tone: 'neutral', icon: 'bell-outline' },
-};
 
 export function ReminderBadge({ reminderAt }) {
   const calendar = useCalendar();
@@ -15,7 +10,7 @@ export function ReminderBadge({ reminderAt }) {
   return (
     <Badge
       label={formatRelativeDay(reminderAt)}
-      {...APPEARANCES[getReminderGroup(reminderAt, calendar)]}
+      {...GROUP_APPEARANCES[getReminderGroup(reminderAt, calendar)]}
     />
   );
 }

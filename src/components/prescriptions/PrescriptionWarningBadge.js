@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui';
+import { STATUS_APPEARANCES } from './statusAppearance';
 
 /** Takes the result of selectPatientWarnings. Renders nothing when there is no warning. */
 export function PrescriptionWarningBadge({
@@ -12,15 +13,13 @@ export function PrescriptionWarningBadge({
     <>
       {prescriptionStatus === 'expiring' && (
         <Badge
-          tone="warning"
-          icon="file-clock-outline"
+          {...STATUS_APPEARANCES.expiring}
           label={t('prescriptionStatus.daysLeft', { count: remainingDays })}
         />
       )}
       {prescriptionStatus === 'expired' && (
         <Badge
-          tone="error"
-          icon="file-alert-outline"
+          {...STATUS_APPEARANCES.expired}
           label={t('prescriptionStatus.expired')}
         />
       )}

@@ -1,1 +1,5 @@
-export const PRESCRIPTION_ROUTES = {};
+import { PrescriptionFormScreen } from './PrescriptionFormScreen';
+
+export const PRESCRIPTION_ROUTES = {
+  PrescriptionForm: PrescriptionFormScreen,
+};

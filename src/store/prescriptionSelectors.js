@@ -1,0 +1,39 @@
+import {
+  countPatientsByPrescriptionStatus,
+  isPrescriptionOpen,
+  listUsedValues,
+  sortPrescriptions,
+} from '@nextword/domain/prescriptions';
+import { createSelector } from 'reselect';
+import {
+  selectPatientPrescriptions,
+  selectPrescriptionsById,
+  selectPrescriptionsByPatientId,
+} from './documentSelectors';
+import { selectLocationPatients } from './patientSelectors';
+import { selectCalendar } from './practiceSelectors';
+
+/** (state, patientId) */
+export const selectSortedPrescriptions = createSelector(
+  [selectPatientPrescriptions],
+  sortPrescriptions,
+);
+
+/** (state, patientId): earliest validUntil first. */
+export const selectOpenPrescriptions = createSelector(
+  [selectSortedPrescriptions],
+  prescriptions => prescriptions.filter(isPrescriptionOpen),
+);
+
+/** (state, locationId): the number of patients per worst status. */
+export const selectPrescriptionStatusCounts = createSelector(
+  [selectLocationPatients, selectPrescriptionsByPatientId, selectCalendar],
+  countPatientsByPrescriptionStatus,
+);
+
+/** (state, fieldName) */
+export const selectUsedPrescriptionValues = createSelector(
+  [selectPrescriptionsById, (state, fieldName) => fieldName],
+  (prescriptionsById, fieldName) =>
+    listUsedValues([...prescriptionsById.values()], fieldName),
+);
