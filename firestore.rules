@@ -91,8 +91,14 @@ service cloud.firestore {
     }
 
     function isSlotList(values) {
-      return values.size() <= 24 && values.concat(['']).join(',')
-        .matches('((mon|tue|wed|thu|fri|sat)_(morning|midday|afternoon|evening),)*');
+      return values is list && values.size() <= 24 && values.hasOnly([
+        'mon_morning', 'mon_midday', 'mon_afternoon', 'mon_evening',
+        'tue_morning', 'tue_midday', 'tue_afternoon', 'tue_evening',
+        'wed_morning', 'wed_midday', 'wed_afternoon', 'wed_evening',
+        'thu_morning', 'thu_midday', 'thu_afternoon', 'thu_evening',
+        'fri_morning', 'fri_midday', 'fri_afternoon', 'fri_evening',
+        'sat_morning', 'sat_midday', 'sat_afternoon', 'sat_evening'
+      ]);
     }
 
     function getDiagnosisGroups() {
