@@ -1,0 +1,98 @@
+import { generateId } from '../../dev/seed/documentBuilders';
+import { fetchSignInCode } from '../../dev/services/inbox';
+import { createPhone } from '../support/createPhone';
+import { renderApp } from '../support/renderApp';
+import { seedPractice } from '../support/seedPractice';
+
+async function submitEmail(app, email) {
+  await app.fill('Work e-mail', email);
+  await app.press('Send me a code');
+}
+
+async function enterIncorrectCode(app) {
+  const email = `${generateId()}@nextword.test`;
+  await submitEmail(app, email);
+  await app.findByText('Check your e-mail');
+  const incorrectCode =
+    (await fetchSignInCode(email)) === '000000' ? '111111' : '000000';
+  await app.fill('Six-digit code', incorrectCode);
+  return incorrectCode;
+}
+
+test('an invalid address marks the field', async () => {
+  const app = renderApp(await createPhone());
+
+  await submitEmail(app, 'anna@example');
+
+  expect(
+    await app.findByText('Enter an e-mail address such as anna@example.org.'),
+  ).toBeOnTheScreen();
+});
+
+test('an unreachable server shows a retry message and keeps the address', async () => {
+  const app = renderApp(await createPhone());
+  app.phone.setServerReachable(false);
+
+  await submitEmail(app, 'anna@nextword.test');
+
+  expect(
+    await app.findByText(/Check your connection and try again/),
+  ).toBeOnTheScreen();
+  expect(app.getByLabelText('Work e-mail')).toHaveDisplayValue(
+    'anna@nextword.test',
+  );
+});
+
+test('a wrong code shows a toast and stays in the field', async () => {
+  const app = renderApp(await createPhone());
+
+  const incorrectCode = await enterIncorrectCode(app);
+
+  expect(await app.findByText(/That code is not correct/)).toBeOnTheScreen();
+  expect(app.getByLabelText('Six-digit code')).toHaveDisplayValue(
+    incorrectCode,
+  );
+});
+
+test('a seventh digit does not submit a wrong code again', async () => {
+  const app = renderApp(await createPhone());
+  const incorrectCode = await enterIncorrectCode(app);
+  await app.findByText(/That code is not correct/);
+  const callFunction = jest.spyOn(app.api, 'callFunction');
+
+  await app.fill('Six-digit code', `${incorrectCode}7`);
+
+  expect(callFunction).not.toHaveBeenCalled();
+});
+
+test('a member stays signed in after a restart', async () => {
+  const practice = await seedPractice();
+  const firstLaunch = renderApp(await createPhone());
+  await firstLaunch.signIn(practice.admin.email);
+  await firstLaunch.findByText('No patients yet');
+  await firstLaunch.quit();
+  await practice.addPatient();
+
+  const app = renderApp(firstLaunch.phone);
+
+  expect(
+    await app.findByRole('button', { name: 'Waiting: 1' }),
+  ).toBeOnTheScreen();
+});
+
+test('the first screen is in German on a German phone', async () => {
+  const app = renderApp(await createPhone({ language: 'de' }));
+
+  expect(
+    await app.findByRole('button', { name: 'Code anfordern' }),
+  ).toBeOnTheScreen();
+});
+
+test("after sign-in the app uses the member's language", async () => {
+  const member = await (await seedPractice()).addStaff({ language: 'de' });
+  const app = renderApp(await createPhone({ language: 'en' }));
+
+  await app.signIn(member.email);
+
+  expect(await app.findByText('Noch keine Patienten')).toBeOnTheScreen();
+});
