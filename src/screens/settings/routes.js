@@ -1,1 +1,3 @@
-export const SETTINGS_ROUTES = {};
+import { SettingsScreen } from './SettingsScreen';
+
+export const SETTINGS_ROUTES = { Settings: SettingsScreen };
