@@ -57,10 +57,8 @@ export function createFakeNotifications({ grantsPermission = true } = {}) {
       appendToList('scheduled', notification);
     },
     getScheduledIds: async () => store.getState().scheduled.map(({ id }) => id),
-    async cancel(id) {
-      removeFromList('scheduled', id);
-      removeFromList('displayed', id);
-    },
+    cancelScheduled: async id => removeFromList('scheduled', id),
+    cancelDisplayed: async id => removeFromList('displayed', id),
     cancelAll: async () => store.setState({ scheduled: [], displayed: [] }),
 
     /** Does what the system's alarm service does at the time `now`. */

@@ -113,8 +113,8 @@ export function createNotifications() {
         buildTrigger(notification.dueAt),
       ),
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
-    /** Removes a scheduled or a displayed notification. */
-    cancel: id => notifee.cancelNotification(id),
+    cancelScheduled: id => notifee.cancelTriggerNotification(id),
+    cancelDisplayed: id => notifee.cancelDisplayedNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
   };
 }
