@@ -53,7 +53,11 @@ export function createApi({ options, emulator, authPersistence, appName }) {
       const callable = httpsCallable(functions, functionName, {
         timeout: timeoutMs,
       });
-      const response = await sendRequest(() => callable(input), timeoutMs);
+      const response = await sendRequest(async () => {
+        // The SDK ignores a failed token refresh and would call as a signed-out client.
+        await auth.currentUser?.getIdToken();
+        return callable(input);
+      }, timeoutMs);
       return response.data;
     },
 

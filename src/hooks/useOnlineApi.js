@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { selectIsOffline } from '../store/syncSelectors';
+import { selectSyncProblem } from '../store/syncSelectors';
 import { AppError } from '../utils/AppError';
 import { useApi } from './useServices';
 import { useSync } from './useSync';
@@ -12,7 +12,7 @@ export function useOnlineApi() {
   return useMemo(() => {
     function requireConnection(request) {
       return async (...args) => {
-        if (selectIsOffline(store.getState())) {
+        if (selectSyncProblem(store.getState()) === 'offline') {
           throw new AppError('offline', 'connectionStatus is offline');
         }
         return request(...args);

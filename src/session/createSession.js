@@ -1,14 +1,22 @@
+import pick from 'lodash/pick';
 import { createStore } from 'zustand/vanilla';
-import { selectHasUnsentData, selectIsOffline } from '../store/syncSelectors';
+import { selectSyncProblem } from '../store/syncSelectors';
+import { createTaskQueue } from '../sync/createTaskQueue';
+import { openLocalData } from '../sync/openLocalData';
 import { startSync } from '../sync/startSync';
-import {
-  clearMemberCache,
-  deleteMemberDatabase,
-  openMemberDatabase,
-} from './memberDatabase';
+import { deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
+import { restoreRecords, retainRecords } from './retainedRecords';
 import { readSecureRecord, writeSecureRecord } from './secureRecords';
+import { sendFinalRequests } from './sendFinalRequests';
 
 const ACCOUNT_RECORD_KEY = 'account';
+
+// The tables that wait for the member's next sign-in, by the reason for which their access ended.
+const RETAINED_TABLE_NAMES = {
+  unauthenticated: ['mutations', 'reviewItems', 'notices', 'readLogs'],
+  member_disabled: ['readLogs'],
+  member_removed: [],
+};
 
 /**
  * Decides who is signed in and runs their sync. The store's `status` is 'starting', 'failed',
@@ -22,6 +30,26 @@ export function createSession({ api, device }) {
     sync: null,
     signOutReason: null,
   }));
+  // Overlapping transitions, such as a double tap on Retry, would open the database twice.
+  const enqueueTransition = createTaskQueue();
+
+  async function startMemberSync(memberId) {
+    const database = await openMemberDatabase(device, memberId);
+    try {
+      const localData = await openLocalData(database);
+      await restoreRecords(secureStorage, memberId, localData);
+      return startSync({
+        api,
+        device,
+        localData,
+        memberId,
+        onAccessEnded: endAccess,
+      });
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
 
   async function openAccount(account) {
     if (!account) {
@@ -34,36 +62,36 @@ export function createSession({ api, device }) {
         email,
       };
     }
-    const database = await openMemberDatabase(device, memberId);
-    const sync = await startSync({
-      api,
-      device,
-      database,
-      memberId,
-      onAccessEnded: endAccess,
-    });
-    return { status: 'active', email, sync };
+    return { status: 'active', email, sync: await startMemberSync(memberId) };
   }
 
-  /** Stops the sync, runs `changeStoredData`, and opens the account that is stored afterwards. */
-  async function restart(changeStoredData) {
-    try {
-      await stop();
-      await changeStoredData?.();
-      const account = await readSecureRecord(secureStorage, ACCOUNT_RECORD_KEY);
-      store.setState({ sync: null, ...(await openAccount(account)) });
-    } catch (error) {
-      console.warn('Opening the session failed', error);
-      store.setState({ status: 'failed', sync: null });
-    }
-  }
-
-  async function stop() {
+  /** Returns the final state of the sync's store, if a sync was running. */
+  async function stopSync() {
     const { sync } = store.getState();
-    if (sync) {
-      store.setState({ status: 'starting', sync: null });
-      await sync.stop();
+    if (!sync) {
+      return null;
     }
+    store.setState({ status: 'starting', sync: null });
+    await sync.stop();
+    return sync.store.getState();
+  }
+
+  /** Stops the sync, runs `changeStoredData(syncState)`, and opens the account that is then stored. */
+  function restart(changeStoredData) {
+    return enqueueTransition(async () => {
+      try {
+        const syncState = await stopSync();
+        await changeStoredData?.(syncState);
+        const account = await readSecureRecord(
+          secureStorage,
+          ACCOUNT_RECORD_KEY,
+        );
+        store.setState({ sync: null, ...(await openAccount(account)) });
+      } catch (error) {
+        console.warn('Opening the session failed', error);
+        store.setState({ status: 'failed', sync: null });
+      }
+    });
   }
 
   function storeAccount({ email, memberId, memberStatus }) {
@@ -85,25 +113,26 @@ export function createSession({ api, device }) {
     await api.signOut();
   }
 
-  async function endAccess(reason) {
-    const { email, sync } = store.getState();
-    if (reason === 'member_disabled') {
-      return restart(async () => {
-        await deleteMemberDatabase(device);
+  function endAccess(reason) {
+    return restart(async syncState => {
+      if (!syncState) {
+        return;
+      }
+      const { memberId, tables } = syncState;
+      await retainRecords(
+        secureStorage,
+        memberId,
+        pick(tables, RETAINED_TABLE_NAMES[reason]),
+      );
+      await deleteMemberDatabase(device);
+      if (reason === 'member_disabled') {
+        const { email } = store.getState();
         await deleteAlertsAndFiles();
         await storeAccount({ email, memberId: null, memberStatus: 'disabled' });
-      });
-    }
-    store.setState({ signOutReason: reason });
-    // A lost Firebase session does not end the membership, so unsent edits wait for the member.
-    const state = sync.store.getState();
-    const shouldKeepEdits =
-      reason === 'unauthenticated' && selectHasUnsentData(state);
-    return restart(async () => {
-      await (shouldKeepEdits
-        ? clearMemberCache(device, state.memberId)
-        : deleteMemberDatabase(device));
-      await removeAccount();
+      } else {
+        store.setState({ signOutReason: reason });
+        await removeAccount();
+      }
     });
   }
 
@@ -116,18 +145,24 @@ export function createSession({ api, device }) {
   }
 
   function signOut() {
-    const state = store.getState().sync?.store.getState();
-    return restart(async () => {
-      if (state && !selectIsOffline(state)) {
-        // Signing out must not depend on the server. The next sign-in replaces a leftover token.
-        await Promise.allSettled([
-          api.updateDocument('members', state.memberId, { pushToken: null }),
-        ]);
+    return restart(async syncState => {
+      if (syncState) {
+        const readLogs =
+          selectSyncProblem(syncState) === 'offline'
+            ? syncState.tables.readLogs
+            : await sendFinalRequests(api, syncState);
+        await retainRecords(secureStorage, syncState.memberId, { readLogs });
       }
       await deleteMemberDatabase(device);
       await removeAccount();
     });
   }
 
-  return { store, start: () => restart(), stop, signInWith, signOut };
+  return {
+    store,
+    start: () => restart(),
+    stop: () => enqueueTransition(stopSync),
+    signInWith,
+    signOut,
+  };
 }

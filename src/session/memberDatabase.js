@@ -1,6 +1,4 @@
 // The phone has one encrypted database. Secure storage holds its key and the member it belongs to.
-import { clearCache } from '../sync/cache';
-import { openLocalData } from '../sync/openLocalData';
 import { readSecureRecord, writeSecureRecord } from './secureRecords';
 
 const DATABASE_RECORD_KEY = 'database';
@@ -30,13 +28,4 @@ export async function openMemberDatabase(device, memberId) {
     await writeSecureRecord(device.secureStorage, DATABASE_RECORD_KEY, record);
   }
   return device.database.open(record.encryptionKey);
-}
-
-/** Deletes the copies of server documents and keeps the member's unsent edits. */
-export async function clearMemberCache(device, memberId) {
-  const localData = await openLocalData(
-    await openMemberDatabase(device, memberId),
-  );
-  await localData.update(clearCache);
-  await localData.close();
 }

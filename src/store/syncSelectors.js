@@ -7,6 +7,15 @@ export const selectIsOffline = state => state.connectionStatus === 'offline';
 export const selectUnsentCount = state => state.tables.mutations.size;
 export const selectReviewCount = state => state.tables.reviewItems.size;
 
+const SYNC_PROBLEMS = { network: 'offline', storage_failed: 'storage' };
+
+/** Returns why the sync is not running: 'offline', 'storage' or 'server'. Otherwise null. */
+export function selectSyncProblem(state) {
+  return selectIsOffline(state)
+    ? (SYNC_PROBLEMS[state.connectionErrorCode] ?? 'server')
+    : null;
+}
+
 export function selectHasUnsentData(state) {
   return (
     selectUnsentCount(state) +

@@ -14,8 +14,6 @@ export const LOCATION_COLLECTIONS = [
   'tombstones',
 ];
 
-const PRACTICE_COLLECTIONS = ['practices', 'locations', 'members'];
-
 /** A tombstone removes a document, or its patient's children, at its location unless it is newer. */
 function hasTombstone(tables, document) {
   return [document.id, document.patientId].some(entityId => {
@@ -79,15 +77,5 @@ export function removeInaccessibleDocuments(draft, member) {
       tableName,
       record => !hasLocationAccess(member, record.locationId),
     );
-  }
-}
-
-export function clearCache(draft) {
-  for (const tableName of [
-    ...PRACTICE_COLLECTIONS,
-    ...LOCATION_COLLECTIONS,
-    'cursors',
-  ]) {
-    draft.removeWhere(tableName, () => true);
   }
 }

@@ -1,7 +1,7 @@
 import { getChangedFields } from '@nextword/domain/conflicts';
 import isEmpty from 'lodash/isEmpty';
-import { selectDocument } from '../store/documentSelectors';
-import { AppError } from '../utils/AppError';
+import pick from 'lodash/pick';
+import { createMutationHistory } from './createMutationHistory';
 import { buildMutation } from './mutations';
 
 /**
@@ -13,9 +13,15 @@ import { buildMutation } from './mutations';
  */
 export function createMutationQueue({ api, localData, resultWaiters }) {
   const { store } = localData;
+  const history = createMutationHistory();
 
   async function enqueueMutation(edit, { waitForServer = false } = {}) {
-    const mutation = buildMutation({ ...edit, id: api.generateId() });
+    const mutation = buildMutation({
+      ...edit,
+      id: api.generateId(),
+      laterMutations: history.findLaterMutations(edit.document),
+    });
+    history.addMutation(mutation);
     await localData.update(draft => draft.put('mutations', mutation));
 
     const shouldWait =
@@ -40,7 +46,14 @@ export function createMutationQueue({ api, localData, resultWaiters }) {
 
   /** `document` is the copy that the user saw: a form passes the one that it opened with. */
   async function updateDocument(collectionName, document, values, options) {
-    const fields = getChangedFields(document, values);
+    // `document` is outdated in these fields, so an equal value can still be a change.
+    const outdatedFieldNames = history
+      .findLaterMutations(document)
+      .flatMap(mutation => Object.keys(mutation.fields));
+    const fields = {
+      ...pick(values, outdatedFieldNames),
+      ...getChangedFields(document, values),
+    };
     if (isEmpty(fields)) {
       return { documentId: document.id, status: 'committed' };
     }
@@ -62,48 +75,5 @@ export function createMutationQueue({ api, localData, resultWaiters }) {
     );
   }
 
-  /** Queues a review item again, on top of the current document. */
-  function reapplyReviewItem(reviewItemId, correctedFields = {}) {
-    return localData.update(draft => {
-      const reviewItem = draft.tables.reviewItems.get(reviewItemId);
-      if (!reviewItem) {
-        return;
-      }
-      const { type, collectionName, documentId } = reviewItem;
-      const fields = { ...reviewItem.fields, ...correctedFields };
-      const document =
-        type === 'create'
-          ? { ...fields, id: documentId }
-          : selectDocument(store.getState(), collectionName, documentId);
-      if (!document) {
-        throw new AppError(
-          'not_found',
-          `Document ${collectionName}/${documentId} is not cached`,
-        );
-      }
-      draft.remove('reviewItems', reviewItemId);
-      draft.put(
-        'mutations',
-        buildMutation({
-          id: api.generateId(),
-          type,
-          collectionName,
-          document,
-          fields,
-        }),
-      );
-    });
-  }
-
-  function discardReviewItem(reviewItemId) {
-    return localData.update(draft => draft.remove('reviewItems', reviewItemId));
-  }
-
-  return {
-    createDocument,
-    updateDocument,
-    movePatient,
-    reapplyReviewItem,
-    discardReviewItem,
-  };
+  return { createDocument, updateDocument, movePatient };
 }

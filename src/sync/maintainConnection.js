@@ -1,4 +1,4 @@
-import { recordSyncTime } from './createSnapshotWriter';
+import { selectIsOffline } from '../store/syncSelectors';
 import { runConnection } from './runConnection';
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -19,7 +19,7 @@ export function maintainConnection({
   localData,
   resultWaiters,
   memberId,
-  connectivity,
+  device,
   onAccessEnded,
 }) {
   const { store } = localData;
@@ -34,14 +34,6 @@ export function maintainConnection({
   }
 
   function markOffline(connectionErrorCode) {
-    if (
-      store.getState().connectionStatus === 'online' &&
-      connectionErrorCode === 'network'
-    ) {
-      localData
-        .update(recordSyncTime)
-        .catch(error => store.setState({ connectionErrorCode: error.code }));
-    }
     store.setState({ connectionStatus: 'offline', connectionErrorCode });
     resultWaiters.releaseAllWaiters();
   }
@@ -95,19 +87,31 @@ export function maintainConnection({
     }
   }
 
-  const unsubscribe = connectivity.subscribe(isConnected => {
+  /** Unlike an automatic attempt, one that the user asked for is visible as 'connecting'. */
+  function reconnectVisibly() {
+    store.setState({ connectionStatus: 'connecting' });
+    reconnect();
+  }
+
+  const unsubscribeConnectivity = device.connectivity.subscribe(isConnected => {
     if (isConnected !== hasNetwork) {
       hasNetwork = isConnected;
       reconnect();
     }
   });
+  const unsubscribeAppState = device.appState.subscribe(status => {
+    if (status === 'active' && selectIsOffline(store.getState())) {
+      reconnect();
+    }
+  });
 
   function stop() {
-    unsubscribe();
+    unsubscribeConnectivity();
+    unsubscribeAppState();
     hasNetwork = false;
     closeConnection();
     resultWaiters.releaseAllWaiters();
   }
 
-  return { reconnect, stop };
+  return { reconnect: reconnectVisibly, stop };
 }

@@ -1,7 +1,23 @@
 // A mutation is one queued edit. Its `type` is 'create', 'update' or 'move'.
+import { PATIENT_CHILD_COLLECTIONS } from '@nextword/domain/tombstones';
 
-/** `document` is the one that the user saw when they began the edit, with its unsent changes. */
-export function buildMutation({ id, type, collectionName, document, fields }) {
+/** Returns the ids of the last write and of the unsent ones in this copy of a document. */
+export function getMutationIds({ lastMutationId, unsentMutationIds = [] }) {
+  return [lastMutationId, ...unsentMutationIds].filter(Boolean);
+}
+
+/**
+ * `document` is the one that the user saw when they began the edit, with its unsent changes.
+ * `laterMutations` are their own edits of it since then.
+ */
+export function buildMutation({
+  id,
+  type,
+  collectionName,
+  document,
+  fields,
+  laterMutations = [],
+}) {
   return {
     id,
     type,
@@ -15,9 +31,9 @@ export function buildMutation({ id, type, collectionName, document, fields }) {
     fields,
     baseUpdatedAt: document.updatedAt ?? 0,
     previousMutationIds: [
-      document.lastMutationId,
-      ...(document.unsentMutationIds ?? []),
-    ].filter(Boolean),
+      ...getMutationIds(document),
+      ...laterMutations.map(mutation => mutation.id),
+    ],
     createdAt: Date.now(),
   };
 }
@@ -41,6 +57,22 @@ export function applyMutations(documents, mutations) {
     }
   }
   return result;
+}
+
+export function isPatientChild({ collectionName }) {
+  return PATIENT_CHILD_COLLECTIONS.includes(collectionName);
+}
+
+/** Returns the edits that cannot succeed without the rejected create `reviewItem`, in order. */
+export function findDependentEdits({ reviewItems, mutations }, reviewItem) {
+  if (reviewItem.type !== 'create') {
+    return [];
+  }
+  return [...reviewItems.values(), ...mutations.values()].filter(
+    edit =>
+      edit.id !== reviewItem.id &&
+      [edit.documentId, edit.patientId].includes(reviewItem.documentId),
+  );
 }
 
 export function hasUnsentChanges(document) {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../utils/AppError';
+import { createTaskQueue } from './createTaskQueue';
 import { migrateDatabase } from './migrations';
 import { createDraft, loadTables } from './recordStorage';
 
@@ -13,7 +14,7 @@ export async function openLocalData(database) {
     connectionStatus: 'connecting',
     connectionErrorCode: null,
   }));
-  let lastUpdate = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function commitDraft(editDraft) {
     const draft = createDraft(store.getState().tables);
@@ -33,15 +34,8 @@ export async function openLocalData(database) {
 
   /** Runs `editDraft(draft)` as one transaction. The store changes only after SQLite commits. */
   function update(editDraft) {
-    const result = lastUpdate.then(() => commitDraft(editDraft));
-    lastUpdate = Promise.allSettled([result]);
-    return result;
+    return enqueueTask(() => commitDraft(editDraft));
   }
 
-  async function close() {
-    await lastUpdate;
-    await database.close();
-  }
-
-  return { store, update, close };
+  return { store, update, close: () => enqueueTask(() => database.close()) };
 }

@@ -1,10 +1,10 @@
 import { dropOrphanedEdit, findOrphanReason } from './orphanedEdits';
 import { processQueue } from './processQueue';
-import { requireUnchangedAccess } from './verifyAccess';
+import { confirmAccess } from './verifyAccess';
 
 /** Drops each review item whose document is deleted or becomes inaccessible. */
 export function pruneReviewItems(connection) {
-  const { api, localData, member, signal } = connection;
+  const { localData, signal } = connection;
   // An item that was found intact is checked again only after another tombstone has arrived.
   const tombstonesAtLastCheck = new Map();
 
@@ -25,7 +25,7 @@ export function pruneReviewItems(connection) {
     if (!reason) {
       return;
     }
-    requireUnchangedAccess(member, await api.getDocument('members', member.id));
+    await confirmAccess(connection);
     await localData.update(draft => {
       if (!signal.aborted && draft.tables.reviewItems.has(reviewItem.id)) {
         dropOrphanedEdit(draft, reviewItem, reason);

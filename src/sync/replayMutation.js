@@ -1,9 +1,13 @@
 import { AppError } from '../utils/AppError';
 import { upsertDocuments } from './cache';
-import { explainRejection } from './explainRejection';
-import { dropOrphanedEdit, findOrphanReason } from './orphanedEdits';
+import {
+  dropOrphanedEdit,
+  findOrphanReason,
+  requireUndeletedChild,
+} from './orphanedEdits';
+import { predictRejection } from './predictRejection';
 import { sendMutation } from './sendMutation';
-import { requireUnchangedAccess } from './verifyAccess';
+import { confirmAccess } from './verifyAccess';
 
 const RETRYABLE_ERROR_CODES = ['network', 'unauthenticated'];
 
@@ -20,18 +24,16 @@ async function readBackDocument(api, { collectionName, documentId }) {
 }
 
 async function describeRejection(connection, mutation, error) {
-  const { api, localData, member } = connection;
+  const { localData, member } = connection;
   const orphanReason = await findOrphanReason(connection, mutation);
   // A denial says nothing about the mutation if the token's claims were out of date.
-  requireUnchangedAccess(member, await api.getDocument('members', member.id));
+  await confirmAccess(connection);
 
   let code = orphanReason ? 'not_found' : error.code;
   if (code === 'permission_denied') {
-    code = explainRejection(
-      mutation,
-      localData.store.getState().tables,
-      member,
-    );
+    // Security rules give no reason for a denial.
+    const { tables } = localData.store.getState();
+    code = predictRejection(mutation, tables, member) ?? code;
   }
   return {
     status: 'rejected',
@@ -44,6 +46,7 @@ async function requestResult(connection, mutation) {
   const { api, member } = connection;
   let status;
   try {
+    await requireUndeletedChild(connection, mutation);
     status = await sendMutation(api, member, mutation);
   } catch (error) {
     if (RETRYABLE_ERROR_CODES.includes(error.code)) {
@@ -60,6 +63,10 @@ function storeResult(
   { status, document, orphanReason, error },
   { isFormOpen },
 ) {
+  // It was discarded or queued again in the meantime, with the create that it depends on.
+  if (!draft.tables.mutations.has(mutation.id)) {
+    return;
+  }
   draft.remove('mutations', mutation.id);
   if (document) {
     upsertDocuments(draft, mutation.collectionName, [document]);

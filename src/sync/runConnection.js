@@ -3,8 +3,20 @@ import { createSnapshotWriter } from './createSnapshotWriter';
 import { getFirstRecord, processQueue } from './processQueue';
 import { pruneReviewItems } from './pruneReviewItems';
 import { replayMutation } from './replayMutation';
+import { sendHeartbeats } from './sendHeartbeats';
 import { syncPractice } from './syncPractice';
 import { verifyAccess } from './verifyAccess';
+
+async function syncAndReplay(connection) {
+  await syncPractice(connection);
+  await Promise.all([
+    processQueue(connection, {
+      findItem: tables => getFirstRecord(tables.mutations),
+      processItem: mutation => replayMutation(connection, mutation),
+    }),
+    pruneReviewItems(connection),
+  ]);
+}
 
 /**
  * Runs one connection until `signal` aborts: verifies access, opens the listeners, then replays
@@ -20,6 +32,13 @@ export async function runConnection({
 }) {
   await api.resetNetwork();
   const member = await verifyAccess({ api, memberId, signal });
+
+  // Storing comes first, so that a phone with a full disk is never reported as online.
+  const writeSnapshot = createSnapshotWriter(localData, signal);
+  await writeSnapshot(draft => {
+    putIfChanged(draft, 'members', member);
+    removeInaccessibleDocuments(draft, member);
+  });
   if (signal.aborted) {
     return;
   }
@@ -27,12 +46,7 @@ export async function runConnection({
     connectionStatus: 'online',
     connectionErrorCode: null,
   });
-  await localData.update(draft => {
-    putIfChanged(draft, 'members', member);
-    removeInaccessibleDocuments(draft, member);
-  });
 
-  const writeSnapshot = createSnapshotWriter(localData, signal);
   const connection = {
     api,
     localData,
@@ -42,12 +56,5 @@ export async function runConnection({
     fail,
     writeSnapshot,
   };
-  await syncPractice(connection);
-  await Promise.all([
-    processQueue(connection, {
-      findItem: tables => getFirstRecord(tables.mutations),
-      processItem: mutation => replayMutation(connection, mutation),
-    }),
-    pruneReviewItems(connection),
-  ]);
+  await Promise.all([syncAndReplay(connection), sendHeartbeats(connection)]);
 }

@@ -1,20 +1,12 @@
 import { createMutationQueue } from './createMutationQueue';
 import { createResultWaiters } from './createResultWaiters';
+import { createReviewActions } from './createReviewActions';
 import { maintainConnection } from './maintainConnection';
-import { openLocalData } from './openLocalData';
 import { startClock } from './startClock';
 import { startReadLogQueue } from './startReadLogQueue';
 
-/** Loads a member's database and keeps it in sync. It waits for no network call. */
-export async function startSync({
-  api,
-  device,
-  database,
-  memberId,
-  onAccessEnded,
-}) {
-  const { connectivity, appState } = device;
-  const localData = await openLocalData(database);
+/** Keeps a member's `localData` in sync with the server, and returns what the screens call. */
+export function startSync({ api, device, localData, memberId, onAccessEnded }) {
   const { store } = localData;
   store.setState({ memberId });
 
@@ -24,15 +16,16 @@ export async function startSync({
     localData,
     resultWaiters,
     memberId,
-    connectivity,
+    device,
     onAccessEnded,
   });
   const readLogQueue = startReadLogQueue({ api, localData });
-  const stopClock = startClock(store, appState);
+  const stopClock = startClock(store, device.appState);
 
   return {
     store,
     ...createMutationQueue({ api, localData, resultWaiters }),
+    ...createReviewActions({ api, localData }),
     logRead: readLogQueue.logRead,
     reconnect: connection.reconnect,
     updateLocalData: localData.update,

@@ -30,9 +30,23 @@ export function requireUnchangedAccess(member, liveMember) {
   }
 }
 
+/** Asks the server whether the access is unchanged. Its listener would answer a plain read. */
+export async function confirmAccess({ api, member }) {
+  const liveMember = await api.runTransaction(transaction =>
+    transaction.get('members', member.id),
+  );
+  requireUnchangedAccess(member, liveMember);
+}
+
 /** Returns the live member document, after renewing the token if its claims are out of date. */
 export async function verifyAccess({ api, memberId, signal }) {
   const tokenClaims = await api.getClaims();
+  if (tokenClaims.memberId !== memberId) {
+    throw new AppError(
+      'unauthenticated',
+      `The ID token does not belong to memberId ${memberId}`,
+    );
+  }
   const member = await api.getDocument('members', memberId);
   requireActiveStatus(member);
 

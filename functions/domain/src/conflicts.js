@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
+import { WAITING_STATE_FIELDS } from './patientStates.js';
 
 /** Returns the entries of `fields` whose values differ from those of `document`. */
 export function getChangedFields(document, fields) {
@@ -29,4 +30,14 @@ export function classifyMutation(mutation, serverDocument) {
   return updatedAt > mutation.baseUpdatedAt && !isKnownWrite
     ? 'conflict'
     : 'writable';
+}
+
+/**
+ * An update holds only the fields that differed from the copy that the user saw. Adds the fields
+ * that its state change clears, so that it is also valid on top of another version of the patient.
+ */
+export function completeStateFields(fields) {
+  return ['waiting', 'place_found'].includes(fields.state)
+    ? { ...WAITING_STATE_FIELDS, ...fields }
+    : fields;
 }
