@@ -4,10 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useCalendar, useSelector } from '../../hooks/useSync';
 import { selectPreference } from '../../store/practiceSelectors';
-import { selectIsOffline, selectUnsentCount } from '../../store/syncSelectors';
+import {
+  selectSyncProblem,
+  selectUnsentCount,
+} from '../../store/syncSelectors';
 import { spacing, useColors } from '../../theme';
 import { useContentPadding } from '../layout/ContentArea';
 import { Icon, Row, Text } from '../ui';
+import { SYNC_PROBLEM_APPEARANCE } from './syncProblemAppearance';
 
 export function SyncStatusBar() {
   const { t } = useTranslation();
@@ -15,13 +19,14 @@ export function SyncStatusBar() {
   const { paddingHorizontal } = useContentPadding();
   const { today, timeZone } = useCalendar();
   const { formatTime, formatTimestampDate } = useDateFormatter();
-  const isOffline = useSelector(selectIsOffline);
+  const problem = useSelector(selectSyncProblem);
   const unsentCount = useSelector(selectUnsentCount);
   const lastSyncedAt = useSelector(selectPreference, 'lastSyncedAt');
 
-  if (!isOffline) {
+  if (!problem) {
     return null;
   }
+  const { icon, tone } = SYNC_PROBLEM_APPEARANCE[problem];
   const syncTimeKey =
     getCalendarDate(lastSyncedAt, timeZone) === today
       ? 'syncStatus.syncedToday'
@@ -34,15 +39,15 @@ export function SyncStatusBar() {
       justify="space-between"
       style={[
         styles.bar,
-        { paddingHorizontal, backgroundColor: colors.neutralContainer },
+        { paddingHorizontal, backgroundColor: colors[`${tone}Container`] },
       ]}
     >
       <Row wrap gap="xs" style={styles.status}>
-        <Icon name="cloud-off-outline" size={18} color="secondaryText" />
-        <Text variant="label" color="secondaryText">
-          {t('syncStatus.offline')}
+        <Icon name={icon} size={18} color={tone} />
+        <Text variant="label" color={tone}>
+          {t(`syncStatus.problems.${problem}`)}
         </Text>
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color={tone}>
           {t(syncTimeKey, {
             date: formatTimestampDate(lastSyncedAt),
             time: formatTime(lastSyncedAt),
@@ -50,8 +55,13 @@ export function SyncStatusBar() {
         </Text>
       </Row>
       {unsentCount > 0 && (
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color={tone}>
           {t('syncStatus.unsentCount', { count: unsentCount })}
+        </Text>
+      )}
+      {problem !== 'offline' && (
+        <Text variant="caption" color={tone} style={styles.advice}>
+          {t(`syncStatus.advice.${problem}`)}
         </Text>
       )}
     </Row>
@@ -61,4 +71,5 @@ export function SyncStatusBar() {
 const styles = StyleSheet.create({
   bar: { paddingVertical: spacing.sm, rowGap: 0 },
   status: { flexShrink: 1 },
+  advice: { width: '100%' },
 });

@@ -1,1 +1,3 @@
-export const SYNC_ROUTES = {};
+import { ReviewChangesScreen } from './ReviewChangesScreen';
+
+export const SYNC_ROUTES = { ReviewChanges: ReviewChangesScreen };

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCorrection } from '../../hooks/useCorrection';
+import { useSelector, useSync } from '../../hooks/useSync';
+import { useToast } from '../../hooks/useToast';
+import { selectIsOffline } from '../../store/syncSelectors';
+import { Button, OptionSheet } from '../ui';
+
+/** Asks for a correction first if `errorCode` has one, and is absent if it has none. */
+export function ReapplyButton({ reviewItem, errorCode }) {
+  const { t } = useTranslation();
+  const sync = useSync();
+  const toast = useToast();
+  const isOffline = useSelector(selectIsOffline);
+  const correction = useCorrection(reviewItem, errorCode);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const [reapplyChange] = useAsyncAction(async correctedFields => {
+    await sync.reapplyReviewItem(reviewItem.id, correctedFields);
+    toast.showSuccess(
+      t(isOffline ? 'saveFeedback.queued' : 'review.reapplied'),
+    );
+  });
+
+  if (!errorCode) {
+    return (
+      <Button
+        compact
+        fill
+        label={t('review.reapply')}
+        onPress={reapplyChange}
+      />
+    );
+  }
+  if (!correction) {
+    return null;
+  }
+  const { fieldName, options } = correction;
+  const label = t(`review.corrections.${fieldName}`);
+  return (
+    <>
+      <Button
+        compact
+        fill
+        label={label}
+        onPress={() => setIsCorrecting(true)}
+      />
+      {isCorrecting && (
+        <OptionSheet
+          title={label}
+          options={options}
+          onChange={value => reapplyChange({ [fieldName]: value })}
+          onClose={() => setIsCorrecting(false)}
+        />
+      )}
+    </>
+  );
+}
