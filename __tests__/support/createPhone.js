@@ -38,6 +38,9 @@ export async function createPhone(deviceOptions) {
   return {
     device,
     setServerReachable,
+    /** Makes every request hang instead of fail. */
+    setStalled: isStalled =>
+      proxies.forEach(proxy => proxy.setStalled(isStalled)),
     setOnline(isOnline) {
       setServerReachable(isOnline);
       device.connectivity.setConnected(isOnline);

@@ -28,13 +28,18 @@ export async function startClient(phone, api = phone.createApi()) {
   };
 }
 
-/** Starts a client for `member` on a new phone and waits for its first sync. */
-export async function startSyncedClient(member) {
-  const client = await startClient(await createSignedInPhone(member));
-  await waitUntil(
+export function waitForFirstSync(client) {
+  return waitUntil(
     () =>
       client.select(selectIsPracticeLoaded) &&
       client.select(selectIsLocationLoaded, ALL_LOCATIONS),
   );
+}
+
+/** Starts a client for `member` on a new phone and waits for its first sync. */
+export async function startSyncedClient(member, wrapApi = api => api) {
+  const phone = await createSignedInPhone(member);
+  const client = await startClient(phone, wrapApi(phone.createApi()));
+  await waitForFirstSync(client);
   return client;
 }

@@ -1,12 +1,20 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import { HOST } from '../../dev/services/settings';
 
 /** Forwards TCP connections to a local emulator, so that a test can cut one phone's network. */
 export async function startProxy(targetPort) {
   const sockets = new Set();
   let isReachable = true;
+  let isStalled = false;
+
+  function createStallFilter() {
+    return new Transform({
+      transform: (chunk, encoding, done) =>
+        done(null, isStalled ? undefined : chunk),
+    });
+  }
 
   const server = createServer({ noDelay: true }, socket => {
     if (!isReachable) {
@@ -16,7 +24,9 @@ export async function startProxy(targetPort) {
     sockets.add(socket);
     pipeline(
       socket,
+      createStallFilter(),
       connect({ host: HOST, port: targetPort, noDelay: true }),
+      createStallFilter(),
       socket,
       () => sockets.delete(socket),
     );
@@ -30,10 +40,18 @@ export async function startProxy(targetPort) {
     }
   }
 
+  /** A stalled proxy keeps its connections open and drops their data, so they cannot be resumed. */
+  function setStalled(value) {
+    isStalled = value;
+    if (!isStalled) {
+      sockets.forEach(socket => socket.destroy());
+    }
+  }
+
   function close() {
     setReachable(false);
     server.close();
   }
 
-  return { port: server.address().port, setReachable, close };
+  return { port: server.address().port, setReachable, setStalled, close };
 }
