@@ -21,6 +21,34 @@ const USER_INTERFACE = [
   '**/navigation/**',
 ];
 
+// Node and Chromium have these, so no test would notice that React Native 0.86 and its Hermes do not.
+const MISSING_GLOBALS = [
+  'Buffer',
+  'FinalizationRegistry',
+  'Iterator',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+];
+const MISSING_STATIC_MEMBERS = {
+  AbortSignal: 'abort|any|timeout',
+  Array: 'fromAsync',
+  Intl: 'DisplayNames|DurationFormat|ListFormat|Locale|RelativeTimeFormat|Segmenter|supportedValuesOf',
+  Map: 'groupBy',
+  Object: 'groupBy',
+};
+const MISSING_MEMBER_SELECTORS = [
+  ...Object.entries(MISSING_STATIC_MEMBERS).map(
+    ([objectName, propertyNames]) =>
+      `[object.name=${objectName}][property.name=/^(${propertyNames})$/]`,
+  ),
+  '[property.name=/^(randomUUID|throwIfAborted|toSorted)$/]',
+  ':matches([object.name=signal], [object.property.name=signal])[property.name=reason]',
+  // Iterator helpers, such as map.values().filter().
+  '[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!=next]',
+];
+const MISSING_API_MESSAGE = 'This API does not exist on Hermes.';
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -38,7 +66,7 @@ module.exports = {
   },
   overrides: [
     // Imports point one way: screens → components, hooks → session, store, sync → api → domain.
-    restrictImports(['index.js', 'functions/**'], ['**/dev/**']),
+    restrictImports(['index.js', 'functions/**', 'scripts/**'], ['**/dev/**']),
     restrictImports(['src/**'], [...OUTSIDE_APP, ...DEVICE, ...FIREBASE]),
     restrictImports(
       ['src/components/**', 'src/hooks/**'],
@@ -67,6 +95,25 @@ module.exports = {
       ['functions/domain/**'],
       ['../*', 'node:*', 'firebase*', 'react*'],
     ),
+    {
+      files: ['index.js', 'src/**', 'functions/domain/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...MISSING_GLOBALS.map(name => ({
+            name,
+            message: MISSING_API_MESSAGE,
+          })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          ...MISSING_MEMBER_SELECTORS.map(selector => ({
+            selector: `MemberExpression${selector}`,
+            message: MISSING_API_MESSAGE,
+          })),
+        ],
+      },
+    },
     {
       files: ['functions/domain/**'],
       rules: {

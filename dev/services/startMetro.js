@@ -1,5 +1,17 @@
-import { HOST, PORTS } from './settings.js';
+import { FIREBASE_CONFIG, HOST, PORTS } from './settings.js';
 import { startProcess } from './startProcess.js';
+
+const { options, emulator } = FIREBASE_CONFIG;
+
+// Points debug builds at the emulators, also when a .env file names a real project.
+const APP_ENVIRONMENT = {
+  FIREBASE_PROJECT_ID: options.projectId,
+  FIREBASE_API_KEY: options.apiKey,
+  EMULATOR_HOST: emulator.host,
+  EMULATOR_AUTH_PORT: emulator.authPort,
+  EMULATOR_FIRESTORE_PORT: emulator.firestorePort,
+  EMULATOR_FUNCTIONS_PORT: emulator.functionsPort,
+};
 
 export function startMetro(onStop) {
   return startProcess(
@@ -12,6 +24,7 @@ export function startMetro(onStop) {
         `--host=${HOST}`,
         `--port=${PORTS.metro}`,
       ],
+      environment: APP_ENVIRONMENT,
       readyPattern: /Dev server ready/,
     },
     onStop,
