@@ -7,7 +7,6 @@ const APP_SOURCE_PATTERN =
 // Each of these keeps a registry, which a second copy (CommonJS beside ESM) would not share.
 const SINGLETON_PATTERNS = {
   '@firebase/app': /\/@firebase\/app\/dist\//,
-  '@firebase/component': /\/@firebase\/component\/dist\//,
   moment: /\/moment\/((dist|src)\/)?moment\.js$/,
 };
 
