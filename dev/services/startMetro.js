@@ -18,13 +18,9 @@ export function startMetro(onStop) {
     {
       name: 'metro',
       command: 'node_modules/.bin/react-native',
-      args: [
-        'start',
-        '--no-interactive',
-        `--host=${HOST}`,
-        `--port=${PORTS.metro}`,
-      ],
+      args: ['start', `--host=${HOST}`, `--port=${PORTS.metro}`],
       environment: APP_ENVIRONMENT,
+      // Metro does not print this line with --no-interactive.
       readyPattern: /Dev server ready/,
     },
     onStop,
