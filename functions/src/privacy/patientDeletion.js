@@ -1,0 +1,35 @@
+import { PATIENT_CHILD_COLLECTIONS } from '@nextword/domain/tombstones';
+import { writeAuditEntry } from '../common/audit.js';
+import { writeTombstone } from '../common/tombstones.js';
+import { PUSH_COLLECTIONS, readReferences } from './documentDeletion.js';
+import { queryPatientRecords } from './patientRecords.js';
+
+const DEPENDENT_COLLECTIONS = [
+  ...PATIENT_CHILD_COLLECTIONS,
+  ...PUSH_COLLECTIONS,
+];
+
+/** Deletes `patients` and every dependent document. Audit entries hold only ids, and stay. */
+export async function deletePatients(context, transaction, member, patients) {
+  const { db } = context;
+  const dependentReferences = await readReferences(
+    patients.flatMap(patient =>
+      DEPENDENT_COLLECTIONS.map(collectionName =>
+        queryPatientRecords(db, collectionName, patient),
+      ),
+    ),
+    transaction,
+  );
+
+  dependentReferences.forEach(reference => transaction.delete(reference));
+  for (const patient of patients) {
+    transaction.delete(db.doc(`patients/${patient.id}`));
+    writeTombstone(db, transaction, 'patients', patient);
+    writeAuditEntry(context, transaction, {
+      member,
+      action: 'patient_deleted',
+      entityId: patient.id,
+      patientId: patient.id,
+    });
+  }
+}
