@@ -1,5 +1,5 @@
 import { getNextStates } from '@nextword/domain/patientStates';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactLogCard } from '../../components/contacts/ContactLogCard';
 import {
@@ -24,8 +24,11 @@ function useReadLog(patientId) {
   const sync = useSync();
   const toast = useToast();
   const logRead = useEffectEvent(id => sync.logRead(id).catch(toast.showError));
+  // A move can remove the patient from the cache for a moment, which is not a second opening.
+  const loggedPatientIdRef = useRef(null);
   useEffect(() => {
-    if (patientId) {
+    if (patientId && patientId !== loggedPatientIdRef.current) {
+      loggedPatientIdRef.current = patientId;
       logRead(patientId);
     }
   }, [patientId]);

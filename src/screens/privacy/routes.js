@@ -1,3 +1,15 @@
-export const PUBLIC_PRIVACY_ROUTES = {};
+import { AuditLogScreen } from './AuditLogScreen';
+import { DataProtectionScreen } from './DataProtectionScreen';
+import { DeletePracticeScreen } from './DeletePracticeScreen';
+import { PrivacyNoticeScreen } from './PrivacyNoticeScreen';
+import { RetentionReviewScreen } from './RetentionReviewScreen';
 
-export const PRIVACY_ROUTES = { ...PUBLIC_PRIVACY_ROUTES };
+export const PUBLIC_PRIVACY_ROUTES = { PrivacyNotice: PrivacyNoticeScreen };
+
+export const PRIVACY_ROUTES = {
+  ...PUBLIC_PRIVACY_ROUTES,
+  AuditLog: AuditLogScreen,
+  DataProtection: DataProtectionScreen,
+  DeletePractice: DeletePracticeScreen,
+  RetentionReview: RetentionReviewScreen,
+};
