@@ -1,7 +1,10 @@
 import moment from 'moment-timezone';
+import { LIST_TABS } from './waitingList.js';
 
 export const XLSX_MIME_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+export const EXPORT_TABS = [...LIST_TABS, 'archived'];
 
 export const MAX_IMPORT_ROWS = 5000;
 export const MAX_IMPORT_MEGABYTES = 10;

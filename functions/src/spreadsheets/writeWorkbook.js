@@ -32,7 +32,8 @@ function convertValue(value, type, timeZone) {
     case 'number':
       return value;
     default:
-      return String(value);
+      // In a cell, _x0041_ is the escape sequence for A.
+      return String(value).replace(/_(?=x[\dA-F]{4}_)/gi, '_x005F_');
   }
 }
 

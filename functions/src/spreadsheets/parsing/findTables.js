@@ -1,0 +1,55 @@
+import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
+import { matchHeader } from './headerNames.js';
+import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
+import { readRows } from './readRows.js';
+
+const WAITING_LIST_NAME = /wart|wait/i;
+const ARCHIVE_NAME = /archiv|erledigt|\b(alt|old|done)\b/i;
+const MIN_HEADER_FIELD_COUNT = 2;
+
+function countHeaderFields(row) {
+  return new Set(
+    row.cells.map(cell => matchHeader(cell.text)?.field).filter(Boolean),
+  ).size;
+}
+
+// For unknown headers: the first row that is about as wide as the table, unless it has data values.
+function guessHeaderRow(topRows) {
+  const maxCellCount = Math.max(...topRows.map(row => row.cells.length));
+  const firstRow = topRows.find(row => row.cells.length > maxCellCount / 2);
+  const hasData = firstRow.cells.some(cell => /\d\d|@/.test(cell.text));
+  return hasData ? null : firstRow;
+}
+
+function detectHeaderRow(sheet) {
+  const bestRow = maxBy(sheet.topRows, countHeaderFields);
+  const fieldCount = countHeaderFields(bestRow);
+  const headerRow =
+    fieldCount >= MIN_HEADER_FIELD_COUNT
+      ? bestRow
+      : guessHeaderRow(sheet.topRows);
+  return { ...sheet, fieldCount, headerRowNumber: headerRow?.rowNumber ?? 0 };
+}
+
+/** Returns the filled sheets, each with `topRows` and a `headerRowNumber` that is 0 for none. */
+export function findTables(sheets) {
+  return sheets
+    .map(sheet => ({
+      ...sheet,
+      topRows: readRows(sheet, HEADER_SEARCH_ROW_COUNT),
+    }))
+    .filter(sheet => sheet.topRows.length > 0)
+    .map(detectHeaderRow);
+}
+
+/** Returns the entry of `tables` that is most likely the waiting list. */
+export function chooseTable(tables) {
+  return sortBy(tables, [
+    table => table.fieldCount < MIN_HEADER_FIELD_COUNT,
+    table => table.isHidden,
+    table => ARCHIVE_NAME.test(table.name),
+    table => !WAITING_LIST_NAME.test(table.name),
+    table => -table.fieldCount,
+  ])[0];
+}
