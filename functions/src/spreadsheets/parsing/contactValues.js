@@ -53,9 +53,9 @@ export function readEmail({ text }) {
   if (email) {
     return { value: email };
   }
-  // A space alone is no separator: "mia mueller@example.org" is a typing error, not two values.
+  // "mia mueller@example.org" and "mia,mueller@example.org" are typing errors, not two values.
   const firstEmail = text
-    .split(/[,;:/<>()\n]/)
+    .split(/[<>()\n]|: |(?<=@\S{1,253} ?)[,;/]/)
     .map(part => emailSchema.safeParse(part.trim().split(' ')[0]).data)
     .find(Boolean);
   return buildPartialResult(firstEmail);

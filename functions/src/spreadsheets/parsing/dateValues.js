@@ -1,5 +1,7 @@
 import { addDays, calculateAge } from '@nextword/domain/dates';
 import { foldText } from '@nextword/domain/text';
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
 
 const EARLIEST_YEAR = 1900;
 const MAX_PLAUSIBLE_AGE = 110;
@@ -49,28 +51,44 @@ function getRequiredOrder(first, second) {
   return second > 12 && first <= 12 ? 'month_first' : null;
 }
 
+function getNotation(text) {
+  return text.includes('.') ? 'dotted' : 'slashed';
+}
+
+function getNumericDates(cells) {
+  return cells
+    .filter(cell => cell.type !== 'date')
+    .map(({ text }) => ({ text, parts: splitDate(text).map(Number) }))
+    .filter(
+      ({ parts }) => parts.length === 3 && parts[0] <= 31 && parts[1] <= 31,
+    );
+}
+
+function getSettledOrder(dates) {
+  const orders = new Set(
+    dates.map(({ parts }) => getRequiredOrder(...parts)).filter(Boolean),
+  );
+  return orders.size === 1 ? [...orders][0] : null;
+}
+
 /**
- * Returns the `dateOrder` of a column. If its values do not settle the order, `ambiguousDate` is one
- * that depends on it, and `chosenOrder` applies.
+ * Returns the `settledOrders` of a column by notation, because 14.07.26 says nothing about a pasted
+ * 06/02/2026. `dateOrder` applies to the remaining dates, of which `ambiguousDate` is an example.
  */
-export function detectDateOrder(cells, chosenOrder = 'day_first') {
-  const requiredOrders = new Set();
-  let ambiguousDate = null;
-  for (const { text } of cells.filter(cell => cell.type === 'text')) {
-    const parts = splitDate(text).map(Number);
-    const [first, second] = parts;
-    if (parts.length === 3 && first <= 31 && second <= 31) {
-      const requiredOrder = getRequiredOrder(first, second);
-      if (requiredOrder) {
-        requiredOrders.add(requiredOrder);
-      } else if (first <= 12 && first !== second) {
-        ambiguousDate ??= text;
-      }
-    }
-  }
-  return requiredOrders.size === 1
-    ? { dateOrder: [...requiredOrders][0], ambiguousDate: null }
-    : { dateOrder: chosenOrder, ambiguousDate };
+export function detectDateOrder(cells, dateOrder = 'day_first') {
+  const dates = getNumericDates(cells);
+  const settledOrders = mapValues(
+    groupBy(dates, ({ text }) => getNotation(text)),
+    getSettledOrder,
+  );
+  const ambiguous = dates.find(
+    ({ text, parts: [first, second] }) =>
+      !settledOrders[getNotation(text)] &&
+      first <= 12 &&
+      second <= 12 &&
+      first !== second,
+  );
+  return { settledOrders, dateOrder, ambiguousDate: ambiguous?.text ?? null };
 }
 
 /** Returns `[year, month, day]`. */
@@ -132,7 +150,12 @@ function parseDate(cell, column, { today, isDate1904 }) {
       isGuess: true,
     };
   }
-  return { date: parts.length === 3 ? parseParts(parts, column, today) : null };
+  if (parts.length !== 3) {
+    return { date: null };
+  }
+  const dateOrder =
+    column.settledOrders[getNotation(cell.text)] ?? column.dateOrder;
+  return { date: parseParts(parts, { field: column.field, dateOrder }, today) };
 }
 
 export function formatDottedDate(calendarDate) {

@@ -1,4 +1,5 @@
 import {
+  COMBINED_NAME_FIELDS,
   hasNameFields,
   REPEATABLE_FIELDS,
 } from '@nextword/domain/importMapping';
@@ -84,13 +85,16 @@ function detectColumnFields(columns) {
     ],
   );
   const headerFields = matchedColumns.map(column => column.headerMatch.field);
+  const isSplitName =
+    headerFields.includes('lastName') && headerFields.includes('firstName');
   const columnFields = {};
   matchedColumns.forEach((column, index) => {
     const { field } = column.headerMatch;
-    if (
-      headerFields.indexOf(field) === index ||
-      REPEATABLE_FIELDS.includes(field)
-    ) {
+    const isRedundant =
+      (headerFields.indexOf(field) < index &&
+        !REPEATABLE_FIELDS.includes(field)) ||
+      (isSplitName && COMBINED_NAME_FIELDS.includes(field));
+    if (!isRedundant) {
       columnFields[column.letter] =
         field === 'name' ? resolveNameField(column, headerFields) : field;
     }

@@ -1,3 +1,4 @@
+import { NAME_FIELDS } from '@nextword/domain/importMapping';
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { matchHeader } from './headerNames.js';
@@ -8,10 +9,15 @@ const WAITING_LIST_NAME = /wart|wait/i;
 const ARCHIVE_NAME = /archiv|erledigt|\b(alt|old|done)\b/i;
 const MIN_HEADER_FIELD_COUNT = 2;
 
+// A patient's values can resemble headers too: "Stimmstörung", "dringend", "Mutter anrufen".
 function countHeaderFields(row) {
-  return new Set(
-    row.cells.map(cell => matchHeader(cell.text)?.field).filter(Boolean),
-  ).size;
+  const fields = row.cells
+    .map(cell => matchHeader(cell.text)?.field)
+    .filter(Boolean);
+  const hasNameHeader = fields.some(
+    field => field === 'name' || NAME_FIELDS.includes(field),
+  );
+  return hasNameHeader ? new Set(fields).size : 0;
 }
 
 // For unknown headers: the first row that is about as wide as the table, unless it has data values.

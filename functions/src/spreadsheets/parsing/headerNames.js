@@ -54,9 +54,9 @@ const PARTIAL_PATTERNS = {
   notes: /\b(bemerkung|anmerkung|notiz|notes?\b|comment)/,
 };
 
-// "Tel. Kinderarzt" is not the patient's number.
-const THIRD_PARTY_PATTERN =
-  /arzt|aerzt|kasse|kita|schule|therapeut|\b(doctor|gp|school|therapist|insur)/;
+// "Tel. Kinderarzt" is not the patient's number, and "Archive reason" is no diagnosis.
+const UNRELATED_PATTERN =
+  /arzt|aerzt|kasse|kita|schule|therapeut|archiv|\b(doctor|gp|school|therapist|insur)/;
 
 function findField(patterns, text) {
   return Object.keys(patterns).find(field => patterns[field].test(text));
@@ -74,7 +74,7 @@ export function matchHeader(header) {
     header.length <= MAX_HEADER_LENGTH &&
     !header.includes('@') &&
     splitWords(header);
-  if (!words || THIRD_PARTY_PATTERN.test(words.join(' '))) {
+  if (!words || UNRELATED_PATTERN.test(words.join(' '))) {
     return null;
   }
   const exactField = findField(EXACT_PATTERNS, words.join(''));

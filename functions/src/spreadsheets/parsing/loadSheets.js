@@ -12,6 +12,9 @@ function createFileRejection(code, message) {
 }
 
 function checkSignature(buffer) {
+  if (buffer.length === 0) {
+    throw createFileRejection('file_empty', 'buffer has 0 bytes');
+  }
   const signature = buffer.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw buffer.includes(Buffer.from('EncryptedPackage', 'utf16le'))

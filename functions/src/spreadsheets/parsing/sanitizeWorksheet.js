@@ -70,7 +70,8 @@ function sanitizeCells(rowXml, rowNumber) {
 
 function buildWorksheetXml(rows) {
   const rowElements = rows.map(
-    ({ rowNumber, cells }) => `<row r="${rowNumber}">${cells.join('')}</row>`,
+    ({ rowNumber, hidden, cells }) =>
+      `<row r="${rowNumber}" hidden="${hidden}">${cells.join('')}</row>`,
   );
   return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
 }
@@ -99,12 +100,13 @@ export function sanitizeWorksheet(xml) {
   let rowNumber = 0;
   let cellCount = 0;
   for (const [, tag, content] of xml.matchAll(ROW_PATTERN)) {
-    rowNumber = Number(parseAttributes(tag).r ?? rowNumber + 1);
+    const { r = rowNumber + 1, hidden = '0' } = parseAttributes(tag);
+    rowNumber = Number(r);
     const cells = sanitizeCells(content, rowNumber);
     cellCount += cells.length;
     enforceLimit('too_many_cells', cellCount);
     if (cells.length > 0) {
-      rows.push({ rowNumber, cells });
+      rows.push({ rowNumber, hidden, cells });
     }
     if (rows.length > MAX_LOADED_ROWS) {
       break;
