@@ -4,7 +4,7 @@ import { transliterateText } from '@nextword/domain/text';
 import { buildPatient } from './documentBuilders.js';
 import { VOCABULARY } from './vocabulary.js';
 
-const WORKING_DAYS = WEEKDAYS.slice(0, 5);
+export const WORKING_DAYS = WEEKDAYS.slice(0, 5);
 const UNTREATED_ARCHIVE_REASONS = [
   'placed_elsewhere',
   'placed_elsewhere',
@@ -18,7 +18,7 @@ const WAIT_RANGES_IN_DAYS = {
   normal: [45, 210],
 };
 
-function generatePriority(random) {
+export function generatePriority(random) {
   const fraction = random.nextFraction();
   if (fraction < 0.1) {
     return 'urgent';
@@ -26,7 +26,7 @@ function generatePriority(random) {
   return fraction < 0.35 ? 'high' : 'normal';
 }
 
-function generatePreferredSlots(random, isChild) {
+export function generatePreferredSlots(random, isChild) {
   const timeOfDay = random.pickItem(
     isChild
       ? ['afternoon', 'afternoon', 'midday']

@@ -1,5 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
+import { PRIORITIES } from './constants.js';
+import { calculateDistribution } from './distribution.js';
 import { isAssigned } from './patientStates.js';
+import { filterPatientsByTab } from './waitingList.js';
 
 /**
  * Returns `{ therapist, placeFoundCount, inTreatmentCount, assignedCount, freeSlots }` for each
@@ -51,4 +54,27 @@ export function calculateUtilisation(inTreatmentCount, weeklySlots) {
   return weeklySlots === 0
     ? null
     : Math.round((inTreatmentCount * 100) / weeklySlots);
+}
+
+/**
+ * Compares one location's free slots with its waiting patients, who need one slot each. An inactive
+ * therapist stays in `capacities` for as long as patients are assigned.
+ */
+export function calculateCapacityPlan(therapists, patients) {
+  const capacities = calculateTherapistCapacities(therapists, patients).filter(
+    ({ therapist, assignedCount }) => therapist.active || assignedCount > 0,
+  );
+  const waitingPatients = filterPatientsByTab(patients, 'waiting');
+  const freeSlots = sumFreeSlots(capacities);
+  return {
+    capacities,
+    neededSlots: waitingPatients.length,
+    neededByPriority: calculateDistribution(
+      waitingPatients,
+      'priority',
+      PRIORITIES,
+    ),
+    freeSlots,
+    shortfall: Math.max(0, waitingPatients.length - freeSlots),
+  };
 }
