@@ -21,6 +21,12 @@ export const selectTherapistCapacities = createSelector(
   calculateTherapistCapacities,
 );
 
+/** (state, locationId) */
+export const selectActiveCapacities = createSelector(
+  [selectTherapistCapacities],
+  capacities => capacities.filter(({ therapist }) => therapist.active),
+);
+
 export function selectTherapistCapacity(state, therapistId) {
   return selectTherapistCapacities(state, ALL_LOCATIONS).find(
     ({ therapist }) => therapist.id === therapistId,

@@ -4,22 +4,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatientUpdate } from '../../hooks/usePatientUpdate';
 import { useSelector } from '../../hooks/useSync';
-import { selectTherapistCapacities } from '../../store/therapistSelectors';
+import { selectActiveCapacities } from '../../store/therapistSelectors';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatSpecialties } from '../../utils/therapistText';
-import { FreeSlotsBadge } from '../therapists/FreeSlotsBadge';
 import { NoTherapistsMessage } from '../therapists/NoTherapistsMessage';
-import { Banner, Button, DividedList, RadioRow, Sheet } from '../ui';
+import { TherapistOptionList } from '../therapists/TherapistOptionList';
+import { Banner, Button, Sheet } from '../ui';
 
 /** Places a waiting patient, or changes the therapist of a placed one. */
 export function AssignTherapistSheet({ patient, onClose }) {
   const { t } = useTranslation();
   const capacities = useSelector(
-    selectTherapistCapacities,
+    selectActiveCapacities,
     patient.locationId,
-  ).filter(
-    ({ therapist }) => therapist.active && therapist.id !== patient.therapistId,
-  );
+  ).filter(({ therapist }) => therapist.id !== patient.therapistId);
   const [therapistId, setTherapistId] = useState(
     capacities.length === 1 ? capacities[0].therapist.id : null,
   );
@@ -72,18 +69,11 @@ export function AssignTherapistSheet({ patient, onClose }) {
       {capacities.length === 0 && (
         <NoTherapistsMessage title={t('assignTherapist.noneTitle')} />
       )}
-      <DividedList>
-        {capacities.map(({ therapist, freeSlots }) => (
-          <RadioRow
-            key={therapist.id}
-            title={therapist.name}
-            subtitle={formatSpecialties(t, therapist)}
-            trailing={<FreeSlotsBadge freeSlots={freeSlots} />}
-            selected={therapist.id === therapistId}
-            onPress={() => setTherapistId(therapist.id)}
-          />
-        ))}
-      </DividedList>
+      <TherapistOptionList
+        capacities={capacities}
+        value={therapistId}
+        onChange={setTherapistId}
+      />
     </Sheet>
   );
 }

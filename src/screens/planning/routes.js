@@ -1,1 +1,3 @@
-export const PLANNING_ROUTES = {};
+import { FillSlotScreen } from './FillSlotScreen';
+
+export const PLANNING_ROUTES = { FillSlot: FillSlotScreen };

@@ -1,1 +1,3 @@
-export const STATISTICS_ROUTES = {};
+import { StatisticsScreen } from './StatisticsScreen';
+
+export const STATISTICS_ROUTES = { Statistics: StatisticsScreen };

@@ -6,7 +6,7 @@ import {
 } from '../../components/layout';
 import { AssignedPatientList } from '../../components/therapists/AssignedPatientList';
 import { TherapistHeaderCard } from '../../components/therapists/TherapistHeaderCard';
-import { IconButton } from '../../components/ui';
+import { Button, IconButton } from '../../components/ui';
 import { useSelector } from '../../hooks/useSync';
 import { selectIsAdmin } from '../../store/practiceSelectors';
 import { selectTherapistCapacity } from '../../store/therapistSelectors';
@@ -31,6 +31,14 @@ export function TherapistDetailScreen({ navigation, route }) {
             onPress={() =>
               navigation.navigate('TherapistForm', { therapistId })
             }
+          />
+        )
+      }
+      footer={
+        capacity.therapist.active && (
+          <Button
+            label={t('fillSlot.title')}
+            onPress={() => navigation.navigate('FillSlot', { therapistId })}
           />
         )
       }

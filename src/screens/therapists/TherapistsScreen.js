@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentArea, TabLayout } from '../../components/layout';
+import { CapacityPlanning } from '../../components/planning/CapacityPlanning';
 import { FirstSyncBoundary } from '../../components/sync/FirstSyncBoundary';
 import { TherapistList } from '../../components/therapists/TherapistList';
-import { IconButton } from '../../components/ui';
+import { IconButton, SegmentedControl } from '../../components/ui';
 import { useSelector } from '../../hooks/useSync';
 import { selectCurrentLocationId } from '../../store/locationSelectors';
 import { selectIsAdmin } from '../../store/practiceSelectors';
@@ -11,6 +13,7 @@ export function TherapistsScreen({ navigation }) {
   const { t } = useTranslation();
   const isAdmin = useSelector(selectIsAdmin);
   const locationId = useSelector(selectCurrentLocationId);
+  const [segment, setSegment] = useState('therapists');
   return (
     <TabLayout
       title={t('titles.therapists')}
@@ -26,7 +29,21 @@ export function TherapistsScreen({ navigation }) {
     >
       <FirstSyncBoundary locationId={locationId}>
         <ContentArea>
-          <TherapistList locationId={locationId} />
+          <SegmentedControl
+            role="radio"
+            label={t('capacityPlanning.view')}
+            options={[
+              { value: 'therapists', label: t('titles.therapists') },
+              { value: 'capacity', label: t('capacityPlanning.title') },
+            ]}
+            value={segment}
+            onChange={setSegment}
+          />
+          {segment === 'therapists' ? (
+            <TherapistList locationId={locationId} />
+          ) : (
+            <CapacityPlanning locationId={locationId} />
+          )}
         </ContentArea>
       </FirstSyncBoundary>
     </TabLayout>

@@ -1,0 +1,5 @@
+export const PRIORITY_COLORS = {
+  urgent: 'error',
+  high: 'chartAmber',
+  normal: 'chartTeal',
+};
