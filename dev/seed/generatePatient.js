@@ -12,18 +12,19 @@ const UNTREATED_ARCHIVE_REASONS = [
   'withdrew',
   'other',
 ];
+const PRIORITY_SHARES = { urgent: 0.08, high: 0.15 };
 const WAIT_RANGES_IN_DAYS = {
   urgent: [3, 25],
   high: [20, 110],
   normal: [45, 210],
 };
 
-export function generatePriority(random) {
+export function generatePriority(random, shares) {
   const fraction = random.nextFraction();
-  if (fraction < 0.1) {
+  if (fraction < shares.urgent) {
     return 'urgent';
   }
-  return fraction < 0.35 ? 'high' : 'normal';
+  return fraction < shares.urgent + shares.high ? 'high' : 'normal';
 }
 
 export function generatePreferredSlots(random, isChild) {
@@ -121,7 +122,7 @@ export function generatePatient(
     random,
     getCalendarDate(now, practice.timeZone),
   );
-  const priority = generatePriority(random);
+  const priority = generatePriority(random, PRIORITY_SHARES);
   const assignedSlot =
     personalFields.preferredSlots[0] ??
     buildSlot(random.pickItem(WORKING_DAYS), 'morning');
