@@ -5,7 +5,7 @@ import { PRIORITIES } from './constants.js';
 import { DAY_MS } from './dates.js';
 
 export const MIN_PLACEMENTS = 10;
-export const MAX_WINDOW_DAYS = 180;
+const MAX_WINDOW_DAYS = 180;
 const MIN_WINDOW_DAYS = 30;
 const MAX_EXPECTED_WEEKS = 104;
 

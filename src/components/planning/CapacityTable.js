@@ -58,6 +58,8 @@ export function CapacityTable({ capacities }) {
             variant="caption"
             color="secondaryText"
             align={columnName === 'name' ? 'left' : 'right'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles[columnName]}
           >
             {t(`capacityPlanning.columns.${columnName}`)}
