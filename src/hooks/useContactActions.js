@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ContactSheet } from '../components/contacts/ContactSheet';
 import { useOpenLink } from './useOpenLink';
 import { useDevice } from './useServices';
+import { useDocument } from './useSync';
 
 // A later change to the background is unrelated to the call.
 const CALL_START_TIMEOUT_MS = 60000;
@@ -14,7 +15,8 @@ const CALL_START_TIMEOUT_MS = 60000;
 export function useContactActions({ onLogged } = {}) {
   const { appState } = useDevice();
   const { dialNumber } = useOpenLink();
-  const [sheetPatient, setSheetPatient] = useState(null);
+  const [sheetPatientId, setSheetPatientId] = useState(null);
+  const sheetPatient = useDocument('patients', sheetPatientId);
   const pendingCallRef = useRef(null);
 
   useEffect(
@@ -27,7 +29,7 @@ export function useContactActions({ onLogged } = {}) {
             Date.now() - call.dialedAt < CALL_START_TIMEOUT_MS;
         } else if (call?.hasStarted && status === 'active') {
           pendingCallRef.current = null;
-          setSheetPatient(call.patient);
+          setSheetPatientId(call.patientId);
         }
       }),
     [appState],
@@ -35,7 +37,7 @@ export function useContactActions({ onLogged } = {}) {
 
   async function callPatient(patient) {
     pendingCallRef.current = {
-      patient,
+      patientId: patient.id,
       dialedAt: Date.now(),
       hasStarted: false,
     };
@@ -49,9 +51,13 @@ export function useContactActions({ onLogged } = {}) {
       key={sheetPatient.id}
       patient={sheetPatient}
       onSaved={fields => onLogged?.(sheetPatient, fields)}
-      onClose={() => setSheetPatient(null)}
+      onClose={() => setSheetPatientId(null)}
     />
   );
 
-  return { callPatient, logContact: setSheetPatient, contactSheet };
+  return {
+    callPatient,
+    logContact: patient => setSheetPatientId(patient.id),
+    contactSheet,
+  };
 }

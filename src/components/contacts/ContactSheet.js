@@ -1,4 +1,5 @@
 import { CONTACT_CHANNELS, CONTACT_OUTCOMES } from '@nextword/domain/constants';
+import { isArchived } from '@nextword/domain/patientStates';
 import { getFullName } from '@nextword/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import {
   FormSheet,
   FormTextField,
 } from '../forms';
+import { Banner } from '../ui';
 import { CompleteRemindersField } from './CompleteRemindersField';
 import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 import { ReminderField } from './ReminderField';
@@ -56,13 +58,21 @@ export function ContactSheet({ patient, contact, onSaved, onClose }) {
       {dueReminderCount > 0 && (
         <CompleteRemindersField form={form} reminderCount={dueReminderCount} />
       )}
+      {isArchived(patient) ? (
+        <Banner
+          icon="bell-off-outline"
+          tone="neutral"
+          message={t('contactForm.archived')}
+        />
+      ) : (
+        <ReminderField form={form} />
+      )}
       <FormTextField
         form={form}
         name="note"
         multiline
         label={t('common.optional', { label: t('fields.note') })}
       />
-      <ReminderField form={form} />
     </FormSheet>
   );
 }

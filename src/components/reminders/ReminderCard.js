@@ -1,19 +1,25 @@
 import { getFullName } from '@nextword/domain/text';
 import { useTranslation } from 'react-i18next';
-import { useReminderActions } from '../../hooks/useReminderActions';
 import { Button, Card, IconButton, Row } from '../ui';
 import { ReminderSummary } from './ReminderSummary';
 
 /** Only its author changes a reminder. A colleague takes it over by logging a contact. */
-export function ReminderCard({ reminder, group, isOwn, onCall, onLogContact }) {
+export function ReminderCard({
+  reminder,
+  group,
+  isOwn,
+  onCall,
+  onLogContact,
+  onSnooze,
+  onComplete,
+}) {
   const { patient, contact } = reminder;
   const { t } = useTranslation();
-  const { completeReminder, snoozeReminder } = useReminderActions();
   const patientName = getFullName(patient);
   return (
     <Card testID="reminder-card">
       <ReminderSummary reminder={reminder} group={group} showAuthor={!isOwn} />
-      <Row>
+      <Row wrap>
         <IconButton
           icon="phone-outline"
           tone="primary"
@@ -30,7 +36,7 @@ export function ReminderCard({ reminder, group, isOwn, onCall, onLogContact }) {
               variant="tonal"
               label={t('reminders.snooze')}
               accessibilityHint={patientName}
-              onPress={() => snoozeReminder(contact)}
+              onPress={() => onSnooze(contact)}
             />
             <Button
               compact
@@ -38,7 +44,7 @@ export function ReminderCard({ reminder, group, isOwn, onCall, onLogContact }) {
               icon="check"
               label={t('reminders.done')}
               accessibilityHint={patientName}
-              onPress={() => completeReminder(contact)}
+              onPress={() => onComplete(contact)}
             />
           </>
         ) : (

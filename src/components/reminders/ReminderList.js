@@ -34,8 +34,8 @@ function buildItems(reminders, calendar) {
   );
 }
 
-/** `view` is 'mine' or 'team'. */
-export function ReminderList({ view, onChangeView, onCall, onLogContact }) {
+/** `view` is 'mine' or 'team'. Other props go to each ReminderCard. */
+export function ReminderList({ view, onChangeView, ...cardHandlers }) {
   const { t } = useTranslation();
   const calendar = useCalendar();
   const reminders = useSelector(VIEW_SELECTORS[view]);
@@ -52,8 +52,7 @@ export function ReminderList({ view, onChangeView, onCall, onLogContact }) {
         reminder={item.reminder}
         group={item.group}
         isOwn={view === 'mine'}
-        onCall={onCall}
-        onLogContact={onLogContact}
+        {...cardHandlers}
       />
     );
   }
