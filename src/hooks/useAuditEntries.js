@@ -1,5 +1,12 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { selectPractice } from '../store/practiceSelectors';
+import { selectIsOffline } from '../store/syncSelectors';
 import { useOnlineApi } from './useOnlineApi';
 import { useSelector } from './useSync';
 
@@ -27,6 +34,7 @@ function buildQuerySpec(fieldValues) {
 export function useAuditEntries({ memberId, patientId }) {
   const { getPage } = useOnlineApi();
   const practiceId = useSelector(selectPractice).id;
+  const isOffline = useSelector(selectIsOffline);
   const [state, setState] = useState(INITIAL_STATE);
   // A response to an earlier filter can arrive after the current one.
   const latestRequestIdRef = useRef(0);
@@ -63,6 +71,15 @@ export function useAuditEntries({ memberId, patientId }) {
   useEffect(() => {
     loadPageAfter(INITIAL_STATE);
   }, [loadPageAfter]);
+
+  const retryFailedRequest = useEffectEvent(
+    () => state.error && loadPageAfter(state),
+  );
+  useEffect(() => {
+    if (!isOffline) {
+      retryFailedRequest();
+    }
+  }, [isOffline]);
 
   return {
     ...state,
