@@ -1,18 +1,11 @@
 import * as keychain from 'react-native-keychain';
 import { biometrics } from '../../src/device/biometrics';
 
-jest.mock('react-native-keychain', () => {
-  // The library requires its native module at import.
-  require('react-native').NativeModules.RNKeychainManager = {};
-  return {
-    ...jest.requireActual('react-native-keychain'),
-    getGenericPassword: jest.fn(),
-    getSupportedBiometryType: jest.fn(),
-    isPasscodeAuthAvailable: jest.fn(),
-    resetGenericPassword: jest.fn(),
-    setGenericPassword: jest.fn(),
-  };
-});
+jest.mock('react-native-keychain', () => ({
+  ...require('../support/createKeychainMock').createKeychainMock(),
+  getSupportedBiometryType: jest.fn(),
+  isPasscodeAuthAvailable: jest.fn(),
+}));
 
 const PROMPT = { title: 'Confirm', cancelLabel: 'Cancel' };
 
@@ -24,7 +17,6 @@ function setScreenLock({ hasPasscode, biometryType }) {
 beforeEach(() => {
   jest.clearAllMocks();
   setScreenLock({ hasPasscode: true, biometryType: 'FaceID' });
-  keychain.getGenericPassword.mockResolvedValue({ password: 'value' });
 });
 
 test.each([
@@ -62,7 +54,7 @@ test('authenticate asks only for biometrics where the prompt cannot accept the p
 });
 
 test('authenticate returns false when the item is missing', async () => {
-  keychain.getGenericPassword.mockResolvedValue(false);
+  keychain.getGenericPassword.mockResolvedValueOnce(false);
 
   expect(await biometrics.authenticate(PROMPT)).toBe(false);
 });

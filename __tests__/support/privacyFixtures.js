@@ -2,6 +2,8 @@ import { DAY_MS } from '@nextword/domain/dates';
 import { randomInt } from 'node:crypto';
 import { generateId } from '../../dev/seed/documentBuilders';
 import { writeDocuments } from '../../dev/seed/writeDocuments';
+import { db } from '../../dev/services/adminSdk';
+import { enqueueSources } from '../../functions/src/notifications/eventQueue';
 
 /** Stores a push message and its delivery record. `fields` needs `patientId`. */
 export async function addPushRecords(member, fields) {
@@ -27,7 +29,10 @@ export async function addUniquePatient(practice) {
   const phone = `0${randomInt(10 ** 13, 10 ** 14)}`;
   const patient = await practice.addPatient({ lastName, phone, notes });
   await practice.addPrescription(patient, { doctor });
-  await practice.addContact(patient, { note });
+  const contact = await practice.addContact(patient, { note });
+  await enqueueSources({ db, now: Date.now() + DAY_MS }, 'reminderDue', [
+    contact,
+  ]);
   await addPushRecords(practice.admin, { patientId: patient.id });
   return { patient, uniqueTexts: [lastName, phone, notes, doctor, note] };
 }

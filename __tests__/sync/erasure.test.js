@@ -135,6 +135,6 @@ test('deleting a practice changes no document of a neighbouring practice', async
 
   await deletePractice();
 
-  expect(expectedDocuments).toHaveLength(9);
+  expect(expectedDocuments).toHaveLength(10);
   expect(await readDocumentsWithText(searchTexts)).toEqual(expectedDocuments);
 });

@@ -50,25 +50,28 @@ async function seedDeletedAccount(elapsedDays) {
   return uid;
 }
 
-test.each(['signInCodes', 'rateLimits', 'pushMessages', 'pushDeliveries'])(
-  'the job deletes only the expired %s',
-  async collectionName => {
-    const expiredDocument = { id: generateId(), expiresAt: CLEANUP_AT };
-    const validDocument = { id: generateId(), expiresAt: CLEANUP_AT + 1 };
-    await writeDocuments({
-      [collectionName]: [expiredDocument, validDocument],
-    });
+test.each([
+  'signInCodes',
+  'rateLimits',
+  'importLocks',
+  'pushMessages',
+  'pushDeliveries',
+])('the job deletes only the expired %s', async collectionName => {
+  const expiredDocument = { id: generateId(), expiresAt: CLEANUP_AT };
+  const validDocument = { id: generateId(), expiresAt: CLEANUP_AT + 1 };
+  await writeDocuments({
+    [collectionName]: [expiredDocument, validDocument],
+  });
 
-    await runCleanup();
+  await runCleanup();
 
-    expect(
-      await readServerDocument(collectionName, expiredDocument.id),
-    ).toBeNull();
-    expect(await readServerDocument(collectionName, validDocument.id)).toEqual(
-      validDocument,
-    );
-  },
-);
+  expect(
+    await readServerDocument(collectionName, expiredDocument.id),
+  ).toBeNull();
+  expect(await readServerDocument(collectionName, validDocument.id)).toEqual(
+    validDocument,
+  );
+});
 
 test('the job keeps a delivery record whose expiresAt is null', async () => {
   const delivery = { id: generateId(), expiresAt: null };

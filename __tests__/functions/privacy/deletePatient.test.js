@@ -58,7 +58,7 @@ test('deletePatient keeps the documents of another patient', async () => {
 
   await deletePatient(practice, await practice.addPatient());
 
-  expect(await findTextOnServer([otherPatient.id])).toHaveLength(5);
+  expect(await findTextOnServer([otherPatient.id])).toHaveLength(6);
 });
 
 test('deleteDuePatients deletes 50 patients with one audit entry each', async () => {

@@ -3,7 +3,12 @@ import { deleteDueAuthUsers } from './accountDeletion.js';
 import { finishPracticeDeletions } from './deletePractice.js';
 import { deleteQueryResults, PUSH_COLLECTIONS } from './documentDeletion.js';
 
-const EXPIRING_COLLECTIONS = ['signInCodes', 'rateLimits', ...PUSH_COLLECTIONS];
+const EXPIRING_COLLECTIONS = [
+  'signInCodes',
+  'rateLimits',
+  'importLocks',
+  ...PUSH_COLLECTIONS,
+];
 
 export async function deleteExpiredDocuments({ db, now }) {
   for (const collectionName of EXPIRING_COLLECTIONS) {

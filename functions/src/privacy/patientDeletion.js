@@ -7,6 +7,7 @@ import { queryPatientRecords } from './patientRecords.js';
 const DEPENDENT_COLLECTIONS = [
   ...PATIENT_CHILD_COLLECTIONS,
   ...PUSH_COLLECTIONS,
+  'pushEvents',
 ];
 
 /** Deletes `patients` and every dependent document. Audit entries hold only ids, and stay. */

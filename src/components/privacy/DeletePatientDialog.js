@@ -7,6 +7,7 @@ import { useToast } from '../../hooks/useToast';
 import { selectPatientPrescriptions } from '../../store/documentSelectors';
 import { Banner } from '../ui';
 import { DeletionDialog } from './DeletionDialog';
+import { PatientIdentityRow } from './PatientIdentityRow';
 
 export function DeletePatientDialog({ patient, onDeleted, onClose }) {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function DeletePatientDialog({ patient, onDeleted, onClose }) {
       onDelete={deletePatient}
       onClose={onClose}
     >
+      <PatientIdentityRow patient={patient} />
       {wasTreated(patient, prescriptions) && (
         <Banner message={t('deletePatient.treatedWarning')} />
       )}

@@ -1,14 +1,11 @@
 import { searchPatients } from '@nextword/domain/search';
-import { getFullName } from '@nextword/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from '../../hooks/useSync';
-import { selectLocationsById } from '../../store/locationSelectors';
 import { selectAllPatientsByName } from '../../store/privacySelectors';
-import { formatDateInput } from '../../utils/dateInput';
-import { joinDetails } from '../../utils/joinDetails';
-import { Avatar, Column, DividedList, ListRow, SearchField, Text } from '../ui';
+import { Column, DividedList, SearchField, Text } from '../ui';
+import { PatientIdentityRow } from './PatientIdentityRow';
 
 const MAX_VISIBLE_RESULTS = 20;
 
@@ -19,7 +16,6 @@ export function PatientSearch({ onSelect }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const patients = useSelector(selectAllPatientsByName);
-  const locationsById = useSelector(selectLocationsById);
   const [query, setQuery] = useState('');
   const matches = searchPatients(patients, query);
   const hiddenCount = matches.length - MAX_VISIBLE_RESULTS;
@@ -33,15 +29,9 @@ export function PatientSearch({ onSelect }) {
       />
       <DividedList>
         {matches.slice(0, MAX_VISIBLE_RESULTS).map(patient => (
-          <ListRow
+          <PatientIdentityRow
             key={patient.id}
-            leading={<Avatar name={getFullName(patient)} />}
-            title={getFullName(patient)}
-            subtitle={joinDetails(
-              patient.birthDate && formatDateInput(patient.birthDate),
-              t(`states.${patient.state}`),
-              locationsById.get(patient.locationId)?.name,
-            )}
+            patient={patient}
             onPress={() => onSelect(patient)}
           />
         ))}
