@@ -1,4 +1,5 @@
 // Runs the production index.js with its real adapters. Only the native libraries are mocks.
+import notifee from '@notifee/react-native';
 import { open } from '@op-engineering/op-sqlite';
 import {
   fireEvent,
@@ -37,12 +38,15 @@ jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 jest.mock('react-native-keychain', () =>
   require('../support/createKeychainMock').createKeychainMock(),
 );
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () => ({
+  findBestLanguageTag: () => ({ languageTag: 'en' }),
+}));
 jest.mock('react-native-share', () => ({}));
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
 beforeAll(() => {
+  notifee.getInitialNotification.mockResolvedValue(null);
   require('../../index');
 });
 
