@@ -17,6 +17,7 @@ export async function runScenario(preview, capture) {
   await pressRow('fields.memberName');
   await capture('name');
   await press(t('common.save'));
+  await press(t('common.dismiss'));
   await pressRow('settings.language');
   await capture('language');
   await press(t(`languages.${preview.language}`), 'radio');
@@ -31,7 +32,7 @@ export async function runScenario(preview, capture) {
   await capture('expiry-window-error');
   await fill(t('fields.expiryWarnDays'), '21');
   await press(t('common.save'));
-  await preview.waitForText(t('expiryWindow.value', { count: 21 }));
+  await press(t('common.dismiss'));
   await preview
     .findByRole('button', t('common.signOut'))
     .scrollIntoViewIfNeeded();

@@ -20,7 +20,7 @@ export function SettingsScreen() {
       <ContentArea>
         {isOffline && (
           <Banner
-            icon="cloud-off-outline"
+            icon="information-outline"
             tone="neutral"
             message={t('settings.offline')}
           />
