@@ -1,21 +1,22 @@
 import { createPushGateway } from '../../functions/src/notifications/createPushGateway.js';
 import { sendDueNotifications } from '../../functions/src/notifications/sendDueNotifications.js';
-import { db } from './adminSdk.js';
+import { runDataCleanup } from '../../functions/src/privacy/dataCleanup.js';
+import { auth, db } from './adminSdk.js';
 
+const JOBS = [sendDueNotifications, runDataCleanup];
 const JOB_INTERVAL_MS = 10000;
 
-async function runJobs() {
-  const context = { db, now: Date.now() };
-  await sendDueNotifications({
-    ...context,
-    pushGateway: createPushGateway(context),
-  });
+function runJobs() {
+  const context = { db, auth, now: Date.now() };
+  const pushGateway = createPushGateway(context);
+  for (const runJob of JOBS) {
+    runJob({ ...context, pushGateway }).catch(console.error);
+  }
 }
 
 /** The emulator does not fire `onSchedule`, so this runs the same jobs on a timer. */
 export function startScheduledJobs(onStop) {
-  const startRun = () => runJobs().catch(console.error);
-  const timer = setInterval(startRun, JOB_INTERVAL_MS);
+  const timer = setInterval(runJobs, JOB_INTERVAL_MS);
   onStop(() => clearInterval(timer));
-  startRun();
+  runJobs();
 }
