@@ -117,7 +117,7 @@ test('a German report has German file and sheet names', async () => {
     language: 'de',
   });
 
-  expect(fileName).toBe('Statistik_2026-09-01_2026-11-30.xlsx');
+  expect(fileName).toBe('Statistik-2026-09-01-2026-11-30.xlsx');
   expect(Object.keys(await readWorkbook(base64))).toEqual([
     'Übersicht',
     'Monate',

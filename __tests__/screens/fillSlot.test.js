@@ -1,5 +1,6 @@
 import { DAY_MS } from '@nextword/domain/dates';
 import { act, waitFor } from '@testing-library/react-native';
+import { writeDocuments } from '../../dev/seed/writeDocuments';
 import { findListRows } from '../support/findListRows';
 import { openPatient } from '../support/patientActions';
 import { renderSignedInApp } from '../support/renderApp';
@@ -210,4 +211,15 @@ test('a slot given offline is sent after reconnecting', async () => {
       assignedSlot: 'tue_morning',
     }),
   );
+});
+
+test('a therapist who is deactivated meanwhile can no longer be given patients', async () => {
+  const { practice, therapist } = await seedQueue();
+  const app = await openTuesdayMorning(practice.admin);
+
+  await writeDocuments({
+    therapists: [{ ...therapist, active: false, updatedAt: Date.now() }],
+  });
+
+  expect(await app.findByText(/no longer active/)).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import {
   readDocuments,
 } from '../common/documents.js';
 import { parseInput } from '../common/errors.js';
+import { buildFileName } from '../spreadsheets/buildFileName.js';
 import { writeWorkbook } from '../spreadsheets/writeWorkbook.js';
 import { buildReportSheets } from './buildReportSheets.js';
 import { REPORT_LABELS } from './reportLabels.js';
@@ -62,7 +63,12 @@ export async function handleExportReport(context, input) {
     entityId: locationId ?? member.practiceId,
   });
   return {
-    fileName: `${REPORT_LABELS[language].statistics}_${range.startDate}_${range.endDate}.xlsx`,
+    fileName: buildFileName(
+      REPORT_LABELS[language].statistics,
+      location?.name,
+      range.startDate,
+      range.endDate,
+    ),
     base64,
   };
 }

@@ -31,7 +31,9 @@ export function CapacityTable({ capacities }) {
         }
         style={[styles.row, styles.bodyRow]}
       >
-        <Text style={styles.name}>{name}</Text>
+        <Text numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
         <Text align="right" style={styles.slots}>
           {weeklySlots}
         </Text>
