@@ -16,13 +16,9 @@ export function selectSyncProblem(state) {
     : null;
 }
 
+/** Returns whether signing out would discard an edit. */
 export function selectHasUnsentData(state) {
-  return (
-    selectUnsentCount(state) +
-      selectReviewCount(state) +
-      state.tables.readLogs.size >
-    0
-  );
+  return selectUnsentCount(state) + selectReviewCount(state) > 0;
 }
 
 /** Returns whether the first sync has finished. Until then, counts and empty lists are untrue. */

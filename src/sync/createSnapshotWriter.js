@@ -1,9 +1,3 @@
-import { putIfChanged } from './cache';
-
-export function recordSyncTime(draft) {
-  putIfChanged(draft, 'preferences', { id: 'lastSyncedAt', value: Date.now() });
-}
-
 /**
  * Returns `writeSnapshot(editDraft)`, which stores the snapshots of one server commit in one local
  * transaction. A moved patient therefore leaves one location and enters the other at once.
@@ -17,7 +11,6 @@ export function createSnapshotWriter(localData, signal) {
     await localData.update(draft => {
       if (!signal.aborted) {
         edits.forEach(editDraft => editDraft(draft));
-        recordSyncTime(draft);
       }
     });
   }

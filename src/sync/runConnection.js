@@ -1,4 +1,4 @@
-import { putIfChanged, removeInaccessibleDocuments } from './cache';
+import { removeInaccessibleDocuments } from './cache';
 import { createSnapshotWriter } from './createSnapshotWriter';
 import { getFirstRecord, processQueue } from './processQueue';
 import { pruneReviewItems } from './pruneReviewItems';
@@ -7,15 +7,20 @@ import { sendHeartbeats } from './sendHeartbeats';
 import { syncPractice } from './syncPractice';
 import { verifyAccess } from './verifyAccess';
 
-async function syncAndReplay(connection) {
-  await syncPractice(connection);
-  await Promise.all([
+function processEdits(connection) {
+  return Promise.all([
     processQueue(connection, {
       findItem: tables => getFirstRecord(tables.mutations),
       processItem: mutation => replayMutation(connection, mutation),
     }),
     pruneReviewItems(connection),
   ]);
+}
+
+function recordSyncTime({ writeSnapshot }) {
+  return writeSnapshot(draft =>
+    draft.put('preferences', { id: 'lastSyncedAt', value: Date.now() }),
+  );
 }
 
 /**
@@ -36,7 +41,7 @@ export async function runConnection({
   // Storing comes first, so that a phone with a full disk is never reported as online.
   const writeSnapshot = createSnapshotWriter(localData, signal);
   await writeSnapshot(draft => {
-    putIfChanged(draft, 'members', member);
+    draft.put('members', member);
     removeInaccessibleDocuments(draft, member);
   });
   if (signal.aborted) {
@@ -56,5 +61,14 @@ export async function runConnection({
     fail,
     writeSnapshot,
   };
-  await Promise.all([syncAndReplay(connection), sendHeartbeats(connection)]);
+  let hasCaughtUp = false;
+  sendHeartbeats(
+    connection,
+    () => hasCaughtUp && recordSyncTime(connection),
+  ).catch(fail);
+
+  await syncPractice(connection);
+  hasCaughtUp = true;
+  await recordSyncTime(connection);
+  await processEdits(connection);
 }

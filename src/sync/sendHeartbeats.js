@@ -1,4 +1,3 @@
-import { recordSyncTime } from './createSnapshotWriter';
 import { processQueue } from './processQueue';
 import { confirmAccess } from './verifyAccess';
 
@@ -6,8 +5,8 @@ import { confirmAccess } from './verifyAccess';
  * Sends a request on each clock tick: every minute and on return to the foreground. Listeners
  * report no error on a connection that hangs, so only this request's timeout reveals it.
  */
-export function sendHeartbeats(connection) {
-  const { store, update } = connection.localData;
+export function sendHeartbeats(connection, onResponse) {
+  const { store } = connection.localData;
   let lastTick = store.getState().now;
 
   function findNewTick() {
@@ -18,7 +17,7 @@ export function sendHeartbeats(connection) {
   async function sendHeartbeat(tick) {
     lastTick = tick;
     await confirmAccess(connection);
-    await update(recordSyncTime);
+    await onResponse();
   }
 
   return processQueue(connection, {

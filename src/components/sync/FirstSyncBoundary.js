@@ -4,6 +4,7 @@ import { selectIsLocationLoaded } from '../../store/syncSelectors';
 import { ContentArea } from '../layout';
 import { PlaceholderList, StatusMessage } from '../ui';
 import { FirstSyncProgress } from './FirstSyncProgress';
+import { ReviewBanner } from './ReviewBanner';
 
 /** Renders its children once all records of `locationId` are on the phone. */
 export function FirstSyncBoundary({
@@ -17,6 +18,7 @@ export function FirstSyncBoundary({
   if (locationId === null) {
     return (
       <ContentArea>
+        <ReviewBanner />
         <StatusMessage
           icon="map-marker-off-outline"
           tone="neutral"

@@ -27,10 +27,15 @@ export function SyncStatusBar() {
     return null;
   }
   const { icon, tone } = SYNC_PROBLEM_APPEARANCE[problem];
-  const syncTimeKey =
-    getCalendarDate(lastSyncedAt, timeZone) === today
-      ? 'syncStatus.syncedToday'
-      : 'syncStatus.syncedEarlier';
+
+  function describeLastSync() {
+    const isToday = getCalendarDate(lastSyncedAt, timeZone) === today;
+    return t(isToday ? 'syncStatus.syncedToday' : 'syncStatus.syncedEarlier', {
+      date: formatTimestampDate(lastSyncedAt),
+      time: formatTime(lastSyncedAt),
+    });
+  }
+
   return (
     <Row
       wrap
@@ -47,12 +52,11 @@ export function SyncStatusBar() {
         <Text variant="label" color={tone}>
           {t(`syncStatus.problems.${problem}`)}
         </Text>
-        <Text variant="caption" color={tone}>
-          {t(syncTimeKey, {
-            date: formatTimestampDate(lastSyncedAt),
-            time: formatTime(lastSyncedAt),
-          })}
-        </Text>
+        {lastSyncedAt !== undefined && (
+          <Text variant="caption" color={tone}>
+            {describeLastSync()}
+          </Text>
+        )}
       </Row>
       {unsentCount > 0 && (
         <Text variant="caption" color={tone}>
