@@ -1,42 +1,58 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline, Transform } from 'node:stream';
 import { HOST } from '../../dev/services/settings';
 
-/** Forwards TCP connections to a local emulator, so that a test can cut one phone's network. */
+function trackSocket(sockets, socket) {
+  sockets.add(socket);
+  socket.on('error', () => socket.destroy());
+  socket.on('close', () => sockets.delete(socket));
+}
+
+function destroySockets(sockets) {
+  sockets.forEach(socket => socket.destroy());
+}
+
+/**
+ * Forwards TCP connections to a local emulator, so that a test can cut one phone's network.
+ * The emulator's side stays open until `close`: Firestore's emulator fails any client's commit
+ * with CANCELLED if a listener of that document is disconnecting at the same moment.
+ */
 export async function startProxy(targetPort) {
-  const sockets = new Set();
+  const phoneSockets = new Set();
+  const emulatorSockets = new Set();
   let isReachable = true;
   let isStalled = false;
 
-  function createStallFilter() {
-    return new Transform({
-      transform: (chunk, encoding, done) =>
-        done(null, isStalled ? undefined : chunk),
+  function forwardData(source, destination) {
+    source.on('data', chunk => {
+      if (!isStalled && destination.writable) {
+        destination.write(chunk);
+      }
     });
   }
 
-  const server = createServer({ noDelay: true }, socket => {
+  const server = createServer({ noDelay: true }, phoneSocket => {
     if (!isReachable) {
-      socket.destroy();
+      phoneSocket.destroy();
       return;
     }
-    sockets.add(socket);
-    pipeline(
-      socket,
-      createStallFilter(),
-      connect({ host: HOST, port: targetPort, noDelay: true }),
-      createStallFilter(),
-      socket,
-      () => sockets.delete(socket),
-    );
+    const emulatorSocket = connect({
+      host: HOST,
+      port: targetPort,
+      noDelay: true,
+    });
+    trackSocket(phoneSockets, phoneSocket);
+    trackSocket(emulatorSockets, emulatorSocket);
+    forwardData(phoneSocket, emulatorSocket);
+    forwardData(emulatorSocket, phoneSocket);
+    emulatorSocket.on('close', () => phoneSocket.end());
   });
   await once(server.listen(0, HOST), 'listening');
 
   function setReachable(value) {
     isReachable = value;
     if (!isReachable) {
-      sockets.forEach(socket => socket.destroy());
+      destroySockets(phoneSockets);
     }
   }
 
@@ -44,12 +60,13 @@ export async function startProxy(targetPort) {
   function setStalled(value) {
     isStalled = value;
     if (!isStalled) {
-      sockets.forEach(socket => socket.destroy());
+      destroySockets(phoneSockets);
     }
   }
 
   function close() {
     setReachable(false);
+    destroySockets(emulatorSockets);
     server.close();
   }
 

@@ -25,6 +25,9 @@ function parseOptions() {
 }
 
 function runConvergenceTest({ seed, rounds, operations }, onStop) {
+  console.log(
+    `Running ${rounds} rounds of ${operations} operations. The results follow at the end.`,
+  );
   const child = spawn('jest', ['--runInBand', '__tests__/sync/convergence'], {
     stdio: 'inherit',
     env: {
