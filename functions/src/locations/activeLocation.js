@@ -21,3 +21,15 @@ export async function requireActiveLocation(member, reference, transaction) {
   }
   return location;
 }
+
+export function requireActiveLocations(db, member, locationIds, transaction) {
+  return Promise.all(
+    locationIds.map(locationId =>
+      requireActiveLocation(
+        member,
+        db.doc(`locations/${locationId}`),
+        transaction,
+      ),
+    ),
+  );
+}
