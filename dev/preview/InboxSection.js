@@ -1,9 +1,10 @@
+import { INVITE_APP_URL } from '@nextword/domain/invites';
 import { useEffect, useState } from 'react';
 
 const POLL_INTERVAL_MS = 1000;
 const MESSAGE_COUNT = 3;
 
-export function InboxSection() {
+export function InboxSection({ device }) {
   const [messages, setMessages] = useState([]);
 
   useEffect(() => {
@@ -14,6 +15,10 @@ export function InboxSection() {
     return () => clearInterval(timer);
   }, []);
 
+  function openInApp(pageUrl) {
+    device.links.receiveUrl(INVITE_APP_URL + new URL(pageUrl).search);
+  }
+
   return (
     <section>
       <h2>Inbox</h2>
@@ -21,9 +26,19 @@ export function InboxSection() {
       {messages
         .slice(-MESSAGE_COUNT)
         .reverse()
-        .map(({ to, code }, index) => (
+        .map(({ to, code, link }, index) => (
           <p key={index}>
-            <code>{code}</code> to {to}
+            {code ? (
+              <code>{code}</code>
+            ) : (
+              <a href={link} target="_blank" rel="noreferrer">
+                Invite
+              </a>
+            )}{' '}
+            to {to}{' '}
+            {link && (
+              <button onClick={() => openInApp(link)}>Open in the app</button>
+            )}
           </p>
         ))}
     </section>

@@ -19,6 +19,11 @@ export async function runScenario(
   await fill(t('createPractice.memberName'), 'Anna Roth');
   await capture('create-practice');
 
+  await press(t('createPractice.lookForInvites'));
+  await waitForText(t('invites.emptyTitle'));
+  await capture('no-invites');
+  await press(t('invites.createPractice'));
+
   await press(t('createPractice.submit'));
   await waitForText(t('noPatients.title'));
   await capture('empty-dashboard');
@@ -28,4 +33,8 @@ export async function runScenario(
 
   await press(t('titles.therapists'), 'tab');
   await capture('empty-therapists');
+
+  await press(t('titles.more'), 'tab');
+  await press(t('titles.staff'));
+  await capture('empty-staff');
 }

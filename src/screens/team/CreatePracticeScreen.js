@@ -1,14 +1,31 @@
 import { newPracticeSchema } from '@nextword/domain/signInSchemas';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthHeading } from '../../components/auth/AuthHeading';
 import { FormTextField } from '../../components/forms';
 import { CenteredLayout } from '../../components/layout';
+import { AccountFooter } from '../../components/team/AccountFooter';
 import { Button, Card, LinkButton } from '../../components/ui';
+import { useInviteLink } from '../../hooks/useInviteLink';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useDevice } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
-export function CreatePracticeScreen() {
+function openInvites(navigation) {
+  navigation.navigate('Invites', { isRequested: true });
+}
+
+function useOpenInvitesOnNewLink(navigation) {
+  const link = useInviteLink();
+  const initialLinkRef = useRef(link);
+  useEffect(() => {
+    if (link && link !== initialLinkRef.current) {
+      openInvites(navigation);
+    }
+  }, [link, navigation]);
+}
+
+export function CreatePracticeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const session = useSession();
   const { locale } = useDevice();
@@ -22,13 +39,10 @@ export function CreatePracticeScreen() {
         timeZone: locale.getTimeZone(),
       }),
   });
+  useOpenInvitesOnNewLink(navigation);
 
   return (
-    <CenteredLayout
-      footer={
-        <LinkButton label={t('common.signOut')} onPress={session.signOut} />
-      }
-    >
+    <CenteredLayout footer={<AccountFooter />}>
       <AuthHeading
         title={t('createPractice.title')}
         message={t('createPractice.message')}
@@ -64,6 +78,10 @@ export function CreatePracticeScreen() {
           onPress={form.submit}
         />
       </Card>
+      <LinkButton
+        label={t('createPractice.lookForInvites')}
+        onPress={() => openInvites(navigation)}
+      />
     </CenteredLayout>
   );
 }
