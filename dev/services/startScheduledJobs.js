@@ -1,9 +1,10 @@
+import { removeExpiredInvites } from '../../functions/src/members/removeInvites.js';
 import { createPushGateway } from '../../functions/src/notifications/createPushGateway.js';
 import { sendDueNotifications } from '../../functions/src/notifications/sendDueNotifications.js';
 import { runDataCleanup } from '../../functions/src/privacy/dataCleanup.js';
 import { auth, db } from './adminSdk.js';
 
-const JOBS = [sendDueNotifications, runDataCleanup];
+const JOBS = [sendDueNotifications, runDataCleanup, removeExpiredInvites];
 const JOB_INTERVAL_MS = 10000;
 
 function runJobs() {
