@@ -8,17 +8,20 @@ import { PREVIEW_URL } from '../services/settings.js';
 const LOAD_TIMEOUT_MS = 120000;
 const ACTION_TIMEOUT_MS = 45000;
 
-function createTranslator(language) {
+function readTranslation(language) {
   const directory = `src/assets/locale/${language}`;
   const files = readdirSync(directory).filter(fileName =>
     fileName.endsWith('.json'),
   );
-  const translation = merge(
+  return merge(
     {},
     ...files.map(fileName =>
       JSON.parse(readFileSync(`${directory}/${fileName}`, 'utf8')),
     ),
   );
+}
+
+function createTranslator(language, translation) {
   const i18n = createInstance();
   i18n.init({
     lng: language,
@@ -37,6 +40,7 @@ export async function openPreview(
     width = 390,
     height = 844,
     deviceScaleFactor = 1,
+    fontScale = 1,
   } = {},
 ) {
   const page = await browser.newPage({
@@ -54,8 +58,14 @@ export async function openPreview(
   page.on('pageerror', error => consoleErrors.push(error.stack));
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.goto(PREVIEW_URL, { timeout: LOAD_TIMEOUT_MS });
+  if (fontScale !== 1) {
+    await page.evaluate(
+      `import('/scaleText.js').then(({ scaleText }) => scaleText(${fontScale}))`,
+    );
+  }
 
-  const t = createTranslator(language);
+  const translation = readTranslation(language);
+  const t = createTranslator(language, translation);
   const app = page.locator('#app');
   const findByRole = (role, name) =>
     app.getByRole(role, { name, exact: true }).first();
@@ -85,6 +95,7 @@ export async function openPreview(
     app,
     t,
     language,
+    localeGroups: Object.keys(translation),
     consoleErrors,
     findByRole,
     press,

@@ -2,6 +2,7 @@
 import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
+import { findPageProblems } from '../browser/findPageProblems.js';
 import { launchBrowser } from '../browser/launchBrowser.js';
 import { openPreview } from '../browser/openPreview.js';
 import { runCommand } from '../services/runCommand.js';
@@ -24,6 +25,14 @@ const VARIANTS = {
     height: 680,
     deviceScaleFactor: 2,
   },
+  'large-text-de-390': {
+    language: 'de',
+    colorScheme: 'light',
+    width: 390,
+    height: 844,
+    deviceScaleFactor: 2,
+    fontScale: 1.5,
+  },
   'tablet-en-820': {
     language: 'en',
     colorScheme: 'light',
@@ -32,16 +41,21 @@ const VARIANTS = {
   },
 };
 
-/** A scenario is a file in dev/screenshots/ that exports `runScenario(preview, capture)`. */
+/**
+ * A scenario is a file in dev/screenshots/ that exports `runScenario(preview, capture)`.
+ * Returns the messages of findPageProblems for all of its captures.
+ */
 async function captureScenario(browser, scenarioName, variantName) {
   const { runScenario } = await import(`../screenshots/${scenarioName}.js`);
   const preview = await openPreview(browser, VARIANTS[variantName]);
+  const problems = [];
 
   async function capture(name) {
     await preview.page.waitForTimeout(ANIMATION_DURATION_MS);
-    await preview.page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${variantName}/${scenarioName}-${name}.png`,
-    });
+    const path = `${OUTPUT_DIRECTORY}/${variantName}/${scenarioName}-${name}.png`;
+    await preview.page.screenshot({ path });
+    const messages = await findPageProblems(preview);
+    problems.push(...messages.map(message => `${path}: ${message}`));
   }
 
   try {
@@ -49,6 +63,7 @@ async function captureScenario(browser, scenarioName, variantName) {
     console.log(
       `Captured ${OUTPUT_DIRECTORY}/${variantName}/${scenarioName}-*.png`,
     );
+    return problems;
   } catch (error) {
     await capture('failure');
     throw error;
@@ -71,12 +86,16 @@ runCommand(async onStop => {
   const browser = await launchBrowser();
   onStop(() => browser.close());
 
+  const problems = [];
   for (const variantName of values.variant ?? Object.keys(VARIANTS)) {
     for (const scenarioName of positionals.length > 0
       ? positionals
       : allScenarioNames) {
-      await captureScenario(browser, scenarioName, variantName);
+      problems.push(
+        ...(await captureScenario(browser, scenarioName, variantName)),
+      );
     }
   }
-  return 0;
+  problems.forEach(problem => console.error(problem));
+  return problems.length > 0 ? 1 : 0;
 });

@@ -1,4 +1,20 @@
+import minBy from 'lodash/minBy.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
+
+const LONG_NAME_FIELDS = {
+  firstName: 'Maximiliane',
+  lastName: 'Schwarzenberger-Hohenlindner',
+  birthDate: '2021-03-15',
+};
+
+/** Gives the admin and the first patient in line a name of 40 characters. */
+function setLongNames({ members, patients }) {
+  const urgentPatients = patients.filter(
+    ({ state, priority }) => state === 'waiting' && priority === 'urgent',
+  );
+  Object.assign(minBy(urgentPatients, 'addedAt'), LONG_NAME_FIELDS);
+  members[0].name = 'Anna-Katharina Roth-Schulze zu Wiesental';
+}
 
 function findPatientRow({ app }, index) {
   return app.getByRole('button').and(app.getByTestId('patient-row')).nth(index);
@@ -55,16 +71,18 @@ async function captureDetail(preview, capture) {
 
 async function captureForm({ t, press, fill, findByRole }, capture) {
   await press(t('patientForm.addTitle'));
-  await fill(t('fields.firstName'), 'Mia');
-  await fill(t('fields.lastName'), 'Müller');
+  await fill(t('fields.firstName'), LONG_NAME_FIELDS.firstName);
+  await fill(t('fields.lastName'), LONG_NAME_FIELDS.lastName);
   await fill(
     t('common.optional', { label: t('fields.birthDate') }),
     '15032021',
   );
+  await capture('form-duplicate');
   await press(
     `${t('weekdays.tue')} ${t('recurringTimes.afternoon')}`,
     'checkbox',
   );
+  await capture('form-times');
   await press(t('patientForm.save'));
   await capture('form-error');
   await findByRole(
@@ -77,7 +95,7 @@ async function captureForm({ t, press, fill, findByRole }, capture) {
 }
 
 export async function runScenario(preview, capture) {
-  await signInToDemoPractice(preview);
+  await signInToDemoPractice(preview, { editDocuments: setLongNames });
   await capture('dashboard');
   await preview.press(preview.t('titles.more'), 'tab');
   await capture('more');

@@ -9,6 +9,7 @@ export function SwipeAction({ state, label, onPress }) {
   return (
     <Touchable
       aria-label={label}
+      testID="swipe-action"
       onPress={onPress}
       style={[styles.action, { backgroundColor: colors[`${tone}Container`] }]}
     >
