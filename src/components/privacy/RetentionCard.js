@@ -1,22 +1,21 @@
+import { retentionSettingSchema } from '@nextword/domain/retention';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from '../../hooks/useSync';
+import { selectPractice } from '../../store/practiceSelectors';
 import { ALL_LOCATIONS } from '../../store/locationSelectors';
-import {
-  selectPatientsDueForDeletion,
-  selectRetentionMonths,
-} from '../../store/privacySelectors';
+import { selectPatientsDueForDeletion } from '../../store/privacySelectors';
 import { selectIsLocationLoaded } from '../../store/syncSelectors';
 import { MenuRow } from '../app/MenuRow';
+import { SettingSheet } from '../settings/SettingSheet';
 import { ListCard } from '../ui';
 import { ActionRow } from './ActionRow';
-import { RetentionPeriodSheet } from './RetentionPeriodSheet';
 
 export function RetentionCard() {
   const { t } = useTranslation();
   const isLoaded = useSelector(selectIsLocationLoaded, ALL_LOCATIONS);
   const dueCount = useSelector(selectPatientsDueForDeletion).length;
-  const retentionMonths = useSelector(selectRetentionMonths);
+  const practice = useSelector(selectPractice);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -36,12 +35,24 @@ export function RetentionCard() {
         <ActionRow
           icon="calendar-clock-outline"
           title={t('retention.period')}
-          subtitle={t('retention.periodValue', { count: retentionMonths })}
+          subtitle={t('retention.periodValue', {
+            count: practice.retentionMonths,
+          })}
           onPress={() => setIsSheetOpen(true)}
         />
       </ListCard>
       {isSheetOpen && (
-        <RetentionPeriodSheet onClose={() => setIsSheetOpen(false)} />
+        <SettingSheet
+          title={t('retention.period')}
+          collectionName="practices"
+          document={practice}
+          schema={retentionSettingSchema}
+          name="retentionMonths"
+          type="integer"
+          label={t('fields.retentionMonths')}
+          hint={t('retention.periodHint')}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );
