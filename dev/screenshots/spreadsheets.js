@@ -52,7 +52,6 @@ async function captureUnusualFiles(preview, capture) {
   await press(/^Nom:/);
   await capture('field-sheet');
   await press(t('importColumns.ignore'), 'radio');
-  await preview.page.waitForResponse('**/previewImport');
   await press(t('common.back'));
 }
 
@@ -112,7 +111,9 @@ export async function runScenario(preview, capture) {
   await capture('home');
   await captureImport(preview, capture);
   await captureUnusualFiles(preview, capture);
-  await page.context().setOffline(true);
+  await page.evaluate(() =>
+    window.previewDevice.connectivity.setConnected(false),
+  );
   await waitForText(t('import.offline'));
   await capture('offline');
 }

@@ -9,7 +9,7 @@ import { useWorkbookCall } from './useWorkbookCall';
  */
 export function useImportPreview(file) {
   const callFunction = useWorkbookCall();
-  const [{ preview, layout, error }, setState] = useState({});
+  const [{ preview, layout = {}, error }, setState] = useState({});
 
   const [loadPreview, isLoading] = useAsyncAction(async (nextLayout = {}) => {
     try {
@@ -52,6 +52,7 @@ export function useImportPreview(file) {
     preview,
     error,
     isLoading,
+    isLayoutChanged: Object.keys(layout).length > 0,
     retry: () => loadPreview(),
     actions: {
       setColumnField,

@@ -92,3 +92,13 @@ test.each([
   expect(patients).toHaveLength(1);
   expect(getIssueCodes(warnings)).toEqual([expectedCode]);
 });
+
+test('a comment on a cell goes into the notes', async () => {
+  const { patients } = await parseRows([HEADERS, MIA_ROW], {
+    editWorksheet(worksheet) {
+      worksheet.getCell('E2').note = "Mutter & Vater, geht's ab 14 Uhr?";
+    },
+  });
+
+  expect(patients[0].notes).toBe("Mutter & Vater, geht's ab 14 Uhr?");
+});

@@ -68,6 +68,14 @@ test.each([
     () => appendToSheetData(' '.repeat(50 * 1024 * 1024)),
   ],
   [
+    'a file with 20 MB of cell data',
+    'cell_data_too_large',
+    () =>
+      appendToSheetData(
+        `<row><c t="str"><v>${'a'.repeat(21000)}</v></c></row>`.repeat(1000),
+      ),
+  ],
+  [
     'a file with too many cells',
     'too_many_cells',
     () =>

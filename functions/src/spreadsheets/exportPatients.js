@@ -27,6 +27,26 @@ const EXPORT_FIELDS = [
   'waitingDays',
 ];
 
+// What the columns and the sort order need of a patient document.
+const DOCUMENT_FIELDS = [
+  'lastName',
+  'firstName',
+  'birthDate',
+  'phone',
+  'email',
+  'diagnosis',
+  'priority',
+  'locationId',
+  'addedAt',
+  'guardianName',
+  'notes',
+  'state',
+  'therapistId',
+  'placedAt',
+  'archivedAt',
+  'archiveReason',
+];
+
 const inputSchema = z.object({
   locationId: documentIdSchema.nullable(),
   tab: z.enum(EXPORT_TABS),
@@ -40,7 +60,9 @@ async function readNamesById(db, collectionName, practiceId) {
 }
 
 async function readPatients(db, practiceId, { locationId, tab }) {
-  const query = queryPractice(db, 'patients', practiceId);
+  const query = queryPractice(db, 'patients', practiceId).select(
+    ...DOCUMENT_FIELDS,
+  );
   const patients = await readDocuments(
     locationId ? query.where('locationId', '==', locationId) : query,
   );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_DIAGNOSIS_LENGTH } from '@nextword/domain/constants';
 import { getDuplicateKey } from '@nextword/domain/duplicates';
 import {
@@ -13,9 +14,10 @@ import {
 } from '@nextword/domain/patientSchema';
 import { MAX_IMPORT_ROWS } from '@nextword/domain/spreadsheets';
 import chunk from 'lodash/chunk.js';
+import zip from 'lodash/zip.js';
 import { z } from 'zod';
 import { requireAdmin } from '../common/access.js';
-import { writeAuditEntry } from '../common/audit.js';
+import { saveAuditEntry } from '../common/audit.js';
 import { buildSyncFields, serializeDocument } from '../common/documents.js';
 import { parseInput } from '../common/errors.js';
 import { requireActiveLocation } from '../locations/activeLocation.js';
@@ -23,7 +25,8 @@ import { detectDiagnosisGroup } from './detectDiagnosisGroup.js';
 import { runWithImportLock } from './importLock.js';
 import { readCalendar, readPatientIdentities } from './practiceData.js';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
+const CONCURRENT_BATCH_COUNT = 5;
 
 function createInputSchema(today) {
   const patientSchema = createPatientSchema(today)
@@ -86,28 +89,25 @@ function buildPatientData(patient, { admin, importId, calendar, now }) {
   });
 }
 
-async function writePatients(context, patients, { admin, importId, calendar }) {
-  const { db, now } = context;
-  const collection = db.collection('patients');
-  // The list orders patients with the same addedAt by id, so ascending ids keep the file's order.
-  const ids = patients.map(() => collection.doc().id).sort();
+async function createDocuments(db, entries) {
+  const batch = db.batch();
+  for (const [id, data] of entries) {
+    batch.create(db.doc(`patients/${id}`), data);
+  }
+  await batch.commit();
+}
 
-  for (const entries of chunk([...patients.entries()], BATCH_SIZE)) {
-    const batch = db.batch();
-    for (const [index, patient] of entries) {
-      batch.create(
-        collection.doc(ids[index]),
-        buildPatientData(patient, { admin, importId, calendar, now }),
-      );
-    }
-    // Every batch writes the same entry, so an interrupted import is logged too.
-    writeAuditEntry(context, batch, {
-      id: `import_${admin.id}_${importId}`,
-      member: admin,
-      action: 'patients_imported',
-      entityId: importId,
-    });
-    await batch.commit();
+async function writePatients(db, documents) {
+  // The list orders patients with the same addedAt by id, so ascending ids keep the file's order.
+  const ids = documents.map(() => randomUUID()).sort();
+  const batches = chunk(zip(ids, documents), BATCH_SIZE);
+  for (const concurrentBatches of chunk(batches, CONCURRENT_BATCH_COUNT)) {
+    const commits = concurrentBatches.map(entries =>
+      createDocuments(db, entries),
+    );
+    // A failure must not release the import lock while other commits are pending.
+    await Promise.allSettled(commits);
+    await Promise.all(commits);
   }
 }
 
@@ -130,7 +130,24 @@ export async function handleImportPatients(context, input) {
       admin.practiceId,
     );
     const newPatients = removeDuplicates(patients, storedPatients);
-    await writePatients(context, newPatients, { admin, importId, calendar });
+    // The entry comes first, so that an interrupted import is logged too.
+    await saveAuditEntry(context, {
+      id: `import_${admin.id}_${importId}`,
+      member: admin,
+      action: 'patients_imported',
+      entityId: importId,
+    });
+    await writePatients(
+      context.db,
+      newPatients.map(patient =>
+        buildPatientData(patient, {
+          admin,
+          importId,
+          calendar,
+          now: context.now,
+        }),
+      ),
+    );
     const earlierPatients = storedPatients.filter(
       patient => patient.importId === importId,
     );

@@ -22,7 +22,7 @@ function getNumberFormat(type = 'text', language) {
 // exceljs writes a Date's UTC fields, and writes every string as text, even one that starts with =.
 function convertValue(value, type, timeZone) {
   if (value === null || value === undefined || value === '') {
-    return null;
+    return undefined;
   }
   switch (type) {
     case 'date':
@@ -58,12 +58,16 @@ function addSheet(workbook, { name, columns, rows }, { language, timeZone }) {
     cell.style = HEADER_STYLE;
   });
 
-  for (const row of rows) {
-    worksheet.addRow(
+  for (const values of rows) {
+    const row = worksheet.addRow(
       columns.map(({ type }, index) =>
-        convertValue(row[index], type, timeZone),
+        convertValue(values[index], type, timeZone),
       ),
     );
+    // exceljs serialises each style object once, so the cells of a column share theirs.
+    row.eachCell((cell, columnNumber) => {
+      cell.style = worksheet.getColumn(columnNumber).style;
+    });
   }
 }
 

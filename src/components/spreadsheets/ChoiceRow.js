@@ -42,7 +42,7 @@ export function ChoiceRow({
           title={title}
           options={options}
           value={value}
-          onChange={onChange}
+          onChange={nextValue => nextValue !== value && onChange(nextValue)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

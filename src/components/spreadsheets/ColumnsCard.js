@@ -20,11 +20,11 @@ export function ColumnsCard({ preview, hasNames, actions, disabled }) {
     column => showsAll || MAIN_FIELDS.includes(column.field),
   );
   const fieldOptions = [
+    { value: null, label: t('importColumns.ignore') },
     ...IMPORT_FIELDS.map(field => ({
       value: field,
       label: getFieldLabel(t, field),
     })),
-    { value: null, label: t('importColumns.ignore') },
   ];
   const toggleAction = {
     label: isExpanded

@@ -11,11 +11,12 @@ import { ImportLocationsCard } from './ImportLocationsCard';
 import { ImportProgress } from './ImportProgress';
 import { RowReportsCard } from './RowReportsCard';
 
-/** The preview and its confirmation. `isLoading` and `actions` are those of useImportPreview. */
+/** Shows the result of useImportPreview, and imports it once the admin confirms. */
 export function ImportForm({
   fileName,
   preview,
   isLoading,
+  isLayoutChanged,
   actions,
   onImported,
 }) {
@@ -37,6 +38,7 @@ export function ImportForm({
     saveVariant: hasPatients ? 'primary' : 'neutral',
     form: {
       ...form,
+      isDirty: form.isDirty || isLayoutChanged,
       isSaving: form.isSaving || isLoading,
       submit: hasPatients ? form.submit : navigation.goBack,
     },

@@ -12,7 +12,8 @@ import { sizes } from '../../theme';
 export function ImportScreen({ route }) {
   const { file } = route.params;
   const { t } = useTranslation();
-  const { preview, error, isLoading, retry, actions } = useImportPreview(file);
+  const { preview, error, isLoading, isLayoutChanged, retry, actions } =
+    useImportPreview(file);
   const [result, setResult] = useState(null);
   const title = t('importPreview.title');
 
@@ -34,6 +35,7 @@ export function ImportScreen({ route }) {
           fileName={file.fileName}
           preview={preview}
           isLoading={isLoading}
+          isLayoutChanged={isLayoutChanged}
           actions={actions}
           onImported={importResult => setResult(importResult)}
         />

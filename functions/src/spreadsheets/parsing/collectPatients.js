@@ -32,8 +32,13 @@ function getPatientRows(rows, columnsByNumber) {
       nameCells.every(cell => cell.isInherited)
     ) {
       patientRows.at(-1).cells.push(...ownCells);
+      patientRows.at(-1).comments.push(...row.comments);
     } else if (!isRepeatedHeader && !isUnused) {
-      patientRows.push({ ...row, cells: [...row.cells] });
+      patientRows.push({
+        ...row,
+        cells: [...row.cells],
+        comments: [...row.comments],
+      });
     }
   }
   return patientRows;

@@ -45,8 +45,6 @@ async function loadZipFile(buffer) {
   return workbook.worksheets.map((worksheet, index) => ({
     ...sanitized.sheets[index],
     worksheet,
-    name: worksheet.name,
-    isHidden: worksheet.state !== 'visible',
     isDate1904: workbook.properties.date1904,
   }));
 }

@@ -82,7 +82,7 @@ export function readPatient(row, columnsByNumber, options) {
   }
 
   const { patient, warnings } = draft;
-  const notes = draft.noteLines.join('\n');
+  const notes = [...draft.noteLines, ...row.comments].join('\n');
   patient.notes = truncateText(notes, MAX_NOTES_LENGTH) || null;
   patient.priority ??= 'normal';
 

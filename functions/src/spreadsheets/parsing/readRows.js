@@ -52,11 +52,14 @@ function readCells(worksheetRow, mergeEndRows) {
 }
 
 /**
- * Returns the first `maxRowCount` filled rows of a sheet as `{ rowNumber, isHidden, cells }`. A cell
+ * Returns the first `maxRowCount` filled rows as `{ rowNumber, isHidden, cells, comments }`. A cell
  * has `columnNumber`, `text` and a `type`: 'text', 'number', 'error' or 'date' (with `date`).
  * A merged cell is repeated with `isInherited` in the rows below it, but not in other columns.
  */
-export function readRows({ worksheet, mergeEndRows }, maxRowCount = Infinity) {
+export function readRows(
+  { worksheet, mergeEndRows, commentsByRowNumber },
+  maxRowCount = Infinity,
+) {
   const rows = [];
   let characterCount = 0;
   let cellCount = 0;
@@ -75,10 +78,12 @@ export function readRows({ worksheet, mergeEndRows }, maxRowCount = Infinity) {
     const cells = [...ownCells, ...inheritedCells].sort(
       (left, right) => left.columnNumber - right.columnNumber,
     );
-    rows.push({ rowNumber, isHidden: worksheetRow.hidden, cells });
+    const comments = (commentsByRowNumber.get(rowNumber) ?? []).map(cleanText);
+    rows.push({ rowNumber, isHidden: worksheetRow.hidden, cells, comments });
 
     cellCount += cells.length;
-    characterCount += sumBy(cells, cell => cell.text.length);
+    characterCount +=
+      sumBy(cells, cell => cell.text.length) + sumBy(comments, 'length');
     enforceLimit('too_many_cells', cellCount);
     enforceLimit('too_much_text', characterCount);
   });

@@ -3,16 +3,19 @@
 import { posix } from 'node:path';
 import { unzipSync, zipSync } from 'fflate';
 import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { enforceLimit, MEGABYTE } from './limits.js';
-import { parseAttributes, sanitizeWorksheet } from './sanitizeWorksheet.js';
+import { parseComments } from './parseComments.js';
+import { sanitizeWorksheet } from './sanitizeWorksheet.js';
+import { decodeXmlText, findTags } from './xml.js';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
 const RELATIONSHIPS_PATH = 'xl/_rels/workbook.xml.rels';
 const STRINGS_PATH = 'xl/sharedStrings.xml';
 const STYLES_PATH = 'xl/styles.xml';
 const REQUIRED_PATH_PATTERN =
-  /^xl\/(_rels\/workbook\.xml\.rels|(workbook|sharedstrings|styles|worksheets\/[^/]+)\.xml)$/;
+  /^xl\/(.+\.rels|(workbook|sharedstrings|styles|comments.*|worksheets\/[^/]+)\.xml)$/;
 
 function normalizePath(path) {
   return path.toLowerCase().replaceAll('\\', '/').replace(/^\//, '');
@@ -44,12 +47,6 @@ function openArchive(buffer) {
   };
 }
 
-function findTags(xml, tagName) {
-  return (xml.match(new RegExp(`<${tagName}\\s[^<]*`, 'g')) ?? []).map(
-    parseAttributes,
-  );
-}
-
 /** Returns the `name`, `state` and `path` of each worksheet. Chart sheets are left out. */
 function listWorksheets(workbookXml, relationshipsXml) {
   const targets = new Map(
@@ -67,10 +64,22 @@ function listWorksheets(workbookXml, relationshipsXml) {
     .filter(({ path }) => path.includes('/worksheets/'));
 }
 
+function readComments(readPart, worksheetPath) {
+  const { dir, base } = posix.parse(worksheetPath);
+  const relationship = findTags(
+    readPart(`${dir}/_rels/${base}.rels`) ?? '',
+    'Relationship',
+  ).find(({ Type }) => Type.endsWith('/comments'));
+  return parseComments(
+    relationship && readPart(posix.resolve(dir, relationship.Target)),
+  );
+}
+
+// Sheets are numbered, because exceljs throws on names that other programs allow, such as History.
 function buildIndexParts(sheets, isDate1904) {
   const sheetTags = sheets.map(
-    ({ name, state }, index) =>
-      `<sheet name="${name}" state="${state}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+    (sheet, index) =>
+      `<sheet name="${index + 1}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
   );
   const relationshipTags = sheets.map(
     (sheet, index) =>
@@ -88,7 +97,7 @@ function sanitizeStyles(xml = '<styleSheet/>') {
 }
 
 /**
- * Returns the sanitized `archive`, and in `sheets` the result of sanitizeWorksheet for each of its
+ * Returns the sanitized `archive`, and in `sheets` what it leaves out about each of its
  * worksheets. Returns null for a zip file that is not an .xlsx workbook.
  */
 export function sanitizeWorkbook(buffer) {
@@ -109,13 +118,22 @@ export function sanitizeWorkbook(buffer) {
     [STYLES_PATH]: sanitizeStyles(readPart(STYLES_PATH)),
   };
   let totalCellCount = 0;
-  const sheets = worksheets.map(({ path }, index) => {
+  const sheets = worksheets.map(({ name, state, path }, index) => {
     const { xml, cellCount, ...sheet } = sanitizeWorksheet(readPart(path));
     totalCellCount += cellCount;
     enforceLimit('too_many_cells', totalCellCount);
     parts[`xl/worksheets/sheet${index + 1}.xml`] = xml;
-    return sheet;
+    return {
+      ...sheet,
+      name: decodeXmlText(name),
+      isHidden: state !== 'visible',
+      commentsByRowNumber: readComments(readPart, path),
+    };
   });
+  enforceLimit(
+    'cell_data_too_large',
+    sumBy(Object.values(parts), 'length') / MEGABYTE,
+  );
   const archive = zipSync(
     mapValues(parts, xml => Buffer.from(xml)),
     { level: 0 },

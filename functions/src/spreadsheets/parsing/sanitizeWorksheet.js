@@ -2,6 +2,7 @@ import { MAX_IMPORT_ROWS } from '@nextword/domain/spreadsheets';
 import sumBy from 'lodash/sumBy.js';
 import { getColumnLetter, getColumnNumber } from './columnLetters.js';
 import { enforceLimit, HEADER_SEARCH_ROW_COUNT } from './limits.js';
+import { parseAttributes } from './xml.js';
 
 // The margin allows for title rows and for rows that prove to be blank once their text is known.
 const MAX_LOADED_ROWS = MAX_IMPORT_ROWS + 1000;
@@ -11,18 +12,6 @@ const MAX_DATE_SERIAL = 2958465;
 const ROW_PATTERN = /<row\b([^<>]*)>(.*?)(?=<\/row>|<row\b|<\/sheetData>|$)/gs;
 const CELL_PATTERN = /<c\b([^<>]*)>(.*?)(?=<\/c>|<c\b|$)/gs;
 const MERGE_PATTERN = /<mergeCell\s+ref=["']([A-Z]+\d+):[A-Z]+(\d+)/g;
-const ATTRIBUTE_PATTERN = /\s(?:\w+:)?(\w+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
-
-/** Returns the attributes of an XML tag, without namespace prefixes. Values stay escaped. */
-export function parseAttributes(tag) {
-  const attributes = {};
-  for (const [, name, doubleQuoted, singleQuoted] of tag.matchAll(
-    ATTRIBUTE_PATTERN,
-  )) {
-    attributes[name] = doubleQuoted ?? singleQuoted;
-  }
-  return attributes;
-}
 
 /** Returns the XML of a cell without its formula, or '' if the cell is empty. */
 function sanitizeCell(address, { s: styleId = 0, t: type = 'n' }, content) {
