@@ -176,6 +176,15 @@ describe('from the Create practice form', () => {
     expect(await app.findByText('Park Practice')).toBeOnTheScreen();
   });
 
+  test('a link updates the open list of invites', async () => {
+    await app.press(/Look for invites/);
+    await app.findByText('No invite yet');
+
+    openLink(app, await seedInvite(practice, { email }));
+
+    expect(await app.findByText('Park Practice')).toBeOnTheScreen();
+  });
+
   test('looking for invites keeps what was typed', async () => {
     await app.press(/Look for invites/);
 

@@ -6,7 +6,7 @@ import {
 } from '../../functions/src/members/changeMember';
 import { createHandlerContext } from '../support/createHandlerContext';
 import { renderSignedInApp } from '../support/renderApp';
-import { seedPractice } from '../support/seedPractice';
+import { readServerDocument, seedPractice } from '../support/seedPractice';
 import { openFromMore } from '../support/teamActions';
 
 let practice;
@@ -62,6 +62,14 @@ describe('a disabled member', () => {
 
   test('has no cached data left', () => {
     expect(app.device.database.dumpRecords()).toEqual([]);
+  });
+
+  test('can still delete their account', async () => {
+    await app.press('Delete my account');
+    await app.press('Delete permanently');
+
+    await app.findByLabelText('Work e-mail');
+    expect(await readServerDocument('accounts', staff.authUserId)).toBeNull();
   });
 
   test('who is enabled again is back in when the app returns to the foreground', async () => {

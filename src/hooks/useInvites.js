@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useFunctionResult } from './useFunctionResult';
+import { useInviteLink } from './useInviteLink';
 import { useSession } from './useSession';
 import { useToast } from './useToast';
 
@@ -10,7 +11,14 @@ import { useToast } from './useToast';
 export function useInvites() {
   const session = useSession();
   const toast = useToast();
-  const { result, ...request } = useFunctionResult('listInvites');
+  const link = useInviteLink();
+  const { result, error, isLoading, reload } = useFunctionResult('listInvites');
+
+  useEffect(() => {
+    if (link) {
+      reload();
+    }
+  }, [link, reload]);
 
   useEffect(() => {
     if (result?.hasActiveMembership) {
@@ -19,5 +27,5 @@ export function useInvites() {
   }, [result, session, toast]);
 
   const invites = result && !result.hasActiveMembership ? result.invites : null;
-  return { invites, ...request };
+  return { invites, error, isLoading, reload };
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CenteredLayout } from '../layout';
-import { Banner, Button, Column } from '../ui';
+import { DeleteAccountRow } from '../privacy/DeleteAccountRow';
+import { Banner, Button, Column, ListCard } from '../ui';
 import { AccountFooter } from './AccountFooter';
 import { InviteCard } from './InviteCard';
 import { InviteNotice } from './InviteNotice';
@@ -47,6 +48,9 @@ export function NoPracticeLayout({ inviteRequest, children }) {
           }
         />
       </Column>
+      <ListCard>
+        <DeleteAccountRow />
+      </ListCard>
     </CenteredLayout>
   );
 }

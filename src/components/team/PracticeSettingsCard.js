@@ -1,11 +1,15 @@
+import { newPracticeSchema } from '@nextword/domain/signInSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useSelector } from '../../hooks/useSync';
 import { selectPractice } from '../../store/practiceSelectors';
 import { formatTimeZone } from '../../utils/timeZones';
 import { MenuRow } from '../app/MenuRow';
+import { SettingSheet } from '../settings/SettingSheet';
 import { GroupLabel, ListCard, ListRow } from '../ui';
-import { PracticeNameSheet } from './PracticeNameSheet';
+
+const nameSchema = z.object({ name: newPracticeSchema.shape.practiceName });
 
 export function PracticeSettingsCard() {
   const { t } = useTranslation();
@@ -30,8 +34,14 @@ export function PracticeSettingsCard() {
         />
       </ListCard>
       {isSheetOpen && (
-        <PracticeNameSheet
-          practice={practice}
+        <SettingSheet
+          title={t('renamePractice.title')}
+          collectionName="practices"
+          document={practice}
+          schema={nameSchema}
+          name="name"
+          type="name"
+          label={t('createPractice.practiceName')}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
