@@ -37,10 +37,10 @@ describe('addLocation', () => {
     });
   });
 
-  test.each(['Centre', ' centre ', 'Süd', 'SUED'])(
+  test.each(['Centre', ' centre ', 'Südstadt', 'SUEDSTADT', 'Süd Stadt'])(
     'rejects the taken name "%s"',
     async name => {
-      await practice.addLocation({ name: 'Süd', archived: true });
+      await practice.addLocation({ name: 'Südstadt', archived: true });
 
       expect(await getRejectionCode(handleAddLocation(context, { name }))).toBe(
         'location_name_taken',

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import { createRequiredTextSchema } from './fieldSchemas.js';
-import { transliterateText } from './text.js';
+import { getLocationKey } from './importMapping.js';
 
 export const locationNameSchema = createRequiredTextSchema(
   'validation.locationNameRequired',
 );
 
-/** Ignores case and accents. `otherLocations` includes archived ones, which can be restored. */
+/**
+ * Compares names as the import does, so that a name in a file matches at most one location.
+ * `otherLocations` includes archived ones, which can be restored.
+ */
 export function isLocationNameUnique(name, otherLocations) {
   return otherLocations.every(
-    location => transliterateText(location.name) !== transliterateText(name),
+    location => getLocationKey(location.name) !== getLocationKey(name),
   );
 }
 
