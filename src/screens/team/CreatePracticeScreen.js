@@ -1,4 +1,3 @@
-import { newPracticeSchema } from '@nextword/domain/signInSchemas';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthHeading } from '../../components/auth/AuthHeading';
@@ -7,9 +6,7 @@ import { CenteredLayout } from '../../components/layout';
 import { AccountFooter } from '../../components/team/AccountFooter';
 import { Button, Card, LinkButton } from '../../components/ui';
 import { useInviteLink } from '../../hooks/useInviteLink';
-import { useSaveForm } from '../../hooks/useSaveForm';
-import { useDevice } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
+import { usePracticeForm } from '../../hooks/usePracticeForm';
 
 function openInvites(navigation) {
   navigation.navigate('Invites', { isRequested: true });
@@ -26,19 +23,8 @@ function useOpenInvitesOnNewLink(navigation) {
 }
 
 export function CreatePracticeScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
-  const session = useSession();
-  const { locale } = useDevice();
-  const form = useSaveForm({
-    schema: newPracticeSchema,
-    defaultValues: { practiceName: '', locationName: '', memberName: '' },
-    save: values =>
-      session.signInWith('createPractice', {
-        ...values,
-        language: i18n.language,
-        timeZone: locale.getTimeZone(),
-      }),
-  });
+  const { t } = useTranslation();
+  const form = usePracticeForm();
   useOpenInvitesOnNewLink(navigation);
 
   return (
