@@ -78,6 +78,8 @@ export async function runScenario(
   await writeDocuments({ members: [{ ...member, status: 'disabled' }] });
   await waitForText(t('disabledMember.title'));
   await capture('disabled');
+  await press(t('account.title'));
+  await capture('account');
 
   await page.goto(pageUrl);
   await capture('page-revoked');

@@ -53,7 +53,7 @@ async function sendInviteEmail(context, inviter, member) {
   }
 }
 
-/** The address stands in for the name until the invite is accepted. */
+/** `name` is set to `email` until the invite is accepted. */
 function buildNewMember(db, inviter, email) {
   return {
     id: db.collection('members').doc().id,

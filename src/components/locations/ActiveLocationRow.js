@@ -20,7 +20,7 @@ export function ActiveLocationRow({ location, isOnlyLocation }) {
   const [overlayName, setOverlayName] = useState(null);
   const closeOverlay = () => setOverlayName(null);
 
-  // The server checks the same. Checking here spares a confirmation that cannot succeed.
+  // Repeats the server's checks, to skip the confirmation of a request that would be rejected.
   function requestArchive() {
     if (isOnlyLocation) {
       toast.showWarning(t('errors.last_location'));

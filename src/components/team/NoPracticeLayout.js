@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CenteredLayout } from '../layout';
-import { DeleteAccountRow } from '../privacy/DeleteAccountRow';
-import { Banner, Button, Column, ListCard } from '../ui';
+import { Banner, Button, Column } from '../ui';
 import { AccountFooter } from './AccountFooter';
 import { InviteCard } from './InviteCard';
 import { InviteNotice } from './InviteNotice';
 
 const LISTED_STATUSES = ['valid', 'expired'];
 
-/** Shows a user's ways into a practice below `children`. `inviteRequest` comes from useInvites. */
+/** Shows the invites and the Create practice button below `children`. `inviteRequest` comes from useInvites. */
 export function NoPracticeLayout({ inviteRequest, children }) {
   const { invites, error, isLoading, reload } = inviteRequest;
   const { t } = useTranslation();
@@ -48,9 +47,6 @@ export function NoPracticeLayout({ inviteRequest, children }) {
           }
         />
       </Column>
-      <ListCard>
-        <DeleteAccountRow />
-      </ListCard>
     </CenteredLayout>
   );
 }

@@ -8,8 +8,8 @@ import { useInviteLink } from '../../hooks/useInviteLink';
 import { useInvites } from '../../hooks/useInvites';
 
 /**
- * The first screen of a user without a practice. With nothing to show, it gives way to the Create
- * practice form, unless the route parameter `isRequested` says that the user asked for it.
+ * The first screen of a user without a practice. With no invite and no link, it redirects to
+ * CreatePractice, unless the route parameter `isRequested` is true.
  */
 export function InvitesScreen({ navigation, route }) {
   const { t } = useTranslation();

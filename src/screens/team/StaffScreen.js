@@ -52,8 +52,8 @@ export function StaffScreen({ navigation }) {
         {isAdmin && membersById.size === 1 && (
           <StatusMessage
             icon="account-group-outline"
-            title={t('staff.aloneTitle')}
-            message={t('staff.aloneMessage')}
+            title={t('staff.emptyTitle')}
+            message={t('staff.emptyMessage')}
           />
         )}
       </ContentArea>

@@ -1,3 +1,4 @@
+import { AccountScreen } from './AccountScreen';
 import { CreatePracticeScreen } from './CreatePracticeScreen';
 import { DisabledMemberScreen } from './DisabledMemberScreen';
 import { InvitesScreen } from './InvitesScreen';
@@ -9,6 +10,7 @@ import { TimeZoneScreen } from './TimeZoneScreen';
 export const NO_PRACTICE_ROUTES = {
   Invites: InvitesScreen,
   CreatePractice: CreatePracticeScreen,
+  Account: AccountScreen,
 };
 
 // A disabled member sees their invites below the notice that their access has ended.
