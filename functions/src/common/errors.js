@@ -1,3 +1,4 @@
+import { redactError } from '@nextword/domain/redactError';
 import * as logger from 'firebase-functions/logger';
 import { HttpsError } from 'firebase-functions/v2/https';
 
@@ -29,6 +30,22 @@ export function parseInput(schema, input) {
   return result.data;
 }
 
+/** Logs an unexpected exception without its message. `description` may name only ids. */
+export function logError(description, error) {
+  logger.error(description, redactError(error));
+}
+
+/** Wraps the handler of a job, trigger or HTTP function, whose exception the platform logs. */
+export function withRedactedErrors(handler) {
+  return async (...args) => {
+    try {
+      return await handler(...args);
+    } catch (error) {
+      throw redactError(error);
+    }
+  };
+}
+
 /** Gives an unexpected exception a `details` code, so that clients can tell it from a network error. */
 export async function runHandler(handler, context, input) {
   try {
@@ -37,7 +54,7 @@ export async function runHandler(handler, context, input) {
     if (error instanceof HttpsError) {
       throw error;
     }
-    logger.error(`Handler ${handler.name} failed`, error);
+    logError(`Handler ${handler.name} failed`, error);
     throw createRejection(
       'internal',
       'server_error',

@@ -1,14 +1,13 @@
 import { MINUTE_MS } from '@nextword/domain/dates';
 import { createPracticeDeletionSchema } from '@nextword/domain/deletion';
 import { Timestamp } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import { requireAdmin } from '../common/access.js';
 import {
   queryPractice,
   readDocument,
   serializeDocument,
 } from '../common/documents.js';
-import { parseInput } from '../common/errors.js';
+import { logError, parseInput } from '../common/errors.js';
 import { writeAccountDeletion } from './accountDeletion.js';
 import { deleteQueryResults, readReferences } from './documentDeletion.js';
 
@@ -63,7 +62,7 @@ export async function handleDeletePractice(context, input) {
     await deletePracticeDocuments(context.db, practiceId);
   } catch (error) {
     // The caller has no access left with which to retry. finishPracticeDeletions resumes.
-    logger.error(`Deletion of practiceId ${practiceId} was interrupted`, error);
+    logError(`Deletion of practiceId ${practiceId} was interrupted`, error);
   }
 }
 
