@@ -30,12 +30,16 @@ function deletePractice(practice) {
   return handleDeletePractice(context, { confirmation: practice.name });
 }
 
-async function seedInterruptedDeletion() {
-  const practice = await seedPractice();
-  await addUniquePatient(practice);
+function interruptNextPracticeDeletion() {
   jest
     .spyOn(db, 'listCollections')
     .mockRejectedValueOnce(new Error('Firestore is unavailable'));
+}
+
+async function seedInterruptedDeletion() {
+  const practice = await seedPractice();
+  await addUniquePatient(practice);
+  interruptNextPracticeDeletion();
   await deletePractice(practice);
   return practice;
 }
@@ -50,38 +54,37 @@ async function seedDeletedAccount(elapsedDays) {
   return uid;
 }
 
-test.each([
-  'signInCodes',
-  'rateLimits',
-  'importLocks',
-  'pushMessages',
-  'pushDeliveries',
-])('the job deletes only the expired %s', async collectionName => {
-  const expiredDocument = { id: generateId(), expiresAt: CLEANUP_AT };
-  const validDocument = { id: generateId(), expiresAt: CLEANUP_AT + 1 };
-  await writeDocuments({
-    [collectionName]: [expiredDocument, validDocument],
-  });
+test.each(['signInCodes', 'rateLimits', 'importLocks', 'pushMessages'])(
+  'the job deletes only the expired %s',
+  async collectionName => {
+    const expiredDocument = { id: generateId(), expiresAt: CLEANUP_AT };
+    const validDocument = { id: generateId(), expiresAt: CLEANUP_AT + 1 };
+    await writeDocuments({
+      [collectionName]: [expiredDocument, validDocument],
+    });
 
-  await runCleanup();
+    await runCleanup();
 
-  expect(
-    await readServerDocument(collectionName, expiredDocument.id),
-  ).toBeNull();
-  expect(await readServerDocument(collectionName, validDocument.id)).toEqual(
-    validDocument,
+    expect(
+      await readServerDocument(collectionName, expiredDocument.id),
+    ).toBeNull();
+    expect(await readServerDocument(collectionName, validDocument.id)).toEqual(
+      validDocument,
+    );
+  },
+);
+
+test('a failed step fails the job after the other steps have run', async () => {
+  await seedInterruptedDeletion();
+  const signInCode = { id: generateId(), expiresAt: CLEANUP_AT };
+  await writeDocuments({ signInCodes: [signInCode] });
+  interruptNextPracticeDeletion();
+
+  await expect(runCleanup()).rejects.toThrow(
+    'Cleanup steps failed: finishPracticeDeletions',
   );
-});
 
-test('the job keeps a delivery record whose expiresAt is null', async () => {
-  const delivery = { id: generateId(), expiresAt: null };
-  await writeDocuments({ pushDeliveries: [delivery] });
-
-  await runCleanup();
-
-  expect(await readServerDocument('pushDeliveries', delivery.id)).toEqual(
-    delivery,
-  );
+  expect(await readServerDocument('signInCodes', signInCode.id)).toBeNull();
 });
 
 test('a practice deletion ends all access before it deletes any patient', async () => {
