@@ -49,6 +49,18 @@ test('the log can be filtered by member', async () => {
   expect(app.queryByText('Patient opened')).toBeNull();
 });
 
+test('the member filter offers a former member who was invited again', async () => {
+  const practice = await seedPractice();
+  await practice.addStaff({ status: 'invited' });
+  await practice.addStaff({ status: 'invited', authUserId: null, name: 'New' });
+  const app = await renderAuditLog(practice);
+
+  await app.press('Whole team');
+
+  await app.findByRole('radio', { name: /Tim Berger/ });
+  expect(app.queryByText('New')).toBeNull();
+});
+
 test('the log can be filtered by patient', async () => {
   const app = await renderAuditLog(await seedAuditLog());
 

@@ -5,6 +5,7 @@ import { addArchivedPatient } from '../../support/privacyFixtures';
 import { readWorkbook } from '../../support/readWorkbook';
 import { renderApp } from '../../support/renderApp';
 import { readServerDocument, seedPractice } from '../../support/seedPractice';
+import { deletePatientOnServer } from '../../support/serverChanges';
 import { waitUntil } from '../../support/waitUntil';
 
 const SIGNED_OUT_MESSAGE = /Your account or your practice was deleted/;
@@ -55,6 +56,20 @@ test('an erasure request deletes the chosen patient', async () => {
   expect(await practice.readCollection('patients')).toMatchObject([
     { firstName: 'Noah' },
   ]);
+});
+
+test('the erasure dialog closes when another admin deletes its patient', async () => {
+  const practice = await seedPractice();
+  const patient = await practice.addPatient();
+  const app = await renderDataProtection(practice.admin);
+  await app.press('Erasure request');
+  await app.press('Mia Müller');
+  await app.findByText('Delete Mia Müller?');
+
+  await deletePatientOnServer(practice, patient);
+
+  await waitUntil(() => !app.queryByText('Delete Mia Müller?'));
+  expect(app.getByText('Erasure request')).toBeOnTheScreen();
 });
 
 test('a search without a match says that no patient was found', async () => {
@@ -118,7 +133,7 @@ test('deleting the practice needs its name', async () => {
   await deletePractice(app, 'Test');
 
   expect(
-    await app.findByText('This is not the name of your practice.'),
+    await app.findByText('Type the name of your practice as shown above.'),
   ).toBeOnTheScreen();
 });
 

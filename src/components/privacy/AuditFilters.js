@@ -9,8 +9,9 @@ import { Chip, OptionSheet, Row } from '../ui';
 import { PatientPickerSheet } from './PatientPickerSheet';
 
 function buildMemberOptions(membersById) {
+  // Not by status: a former member who was invited again has entries.
   const members = [...membersById.values()].filter(
-    ({ status }) => status !== 'invited',
+    ({ authUserId }) => authUserId !== null,
   );
   return sortByName(members).map(({ id, name, email }) => ({
     value: id,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDocument } from '../../hooks/useSync';
 import { useWorkbookExport } from '../../hooks/useWorkbookExport';
 import { MenuRow } from '../app/MenuRow';
 import { ListCard } from '../ui';
@@ -9,7 +10,8 @@ import { PatientPickerRow } from './PatientPickerRow';
 export function PatientRequestsCard() {
   const { t } = useTranslation();
   const [exportWorkbook, isExporting] = useWorkbookExport();
-  const [patientToDelete, setPatientToDelete] = useState(null);
+  const [idToDelete, setIdToDelete] = useState(null);
+  const patientToDelete = useDocument('patients', idToDelete);
 
   return (
     <>
@@ -27,7 +29,7 @@ export function PatientRequestsCard() {
           icon="delete-outline"
           title={t('dataProtection.erasureRequest')}
           subtitle={t('dataProtection.erasureRequestHint')}
-          onSelect={setPatientToDelete}
+          onSelect={patient => setIdToDelete(patient.id)}
         />
         <MenuRow
           icon="history"
@@ -39,7 +41,7 @@ export function PatientRequestsCard() {
       {patientToDelete && (
         <DeletePatientDialog
           patient={patientToDelete}
-          onClose={() => setPatientToDelete(null)}
+          onClose={() => setIdToDelete(null)}
         />
       )}
     </>
