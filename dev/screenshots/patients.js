@@ -1,3 +1,4 @@
+import filter from 'lodash/filter.js';
 import minBy from 'lodash/minBy.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
 
@@ -8,10 +9,12 @@ const LONG_NAME_FIELDS = {
 };
 
 /** Gives the admin and the first patient in line a name of 40 characters. */
-function setLongNames({ members, patients }) {
-  const urgentPatients = patients.filter(
-    ({ state, priority }) => state === 'waiting' && priority === 'urgent',
-  );
+function setLongNames({ locations, members, patients }) {
+  const urgentPatients = filter(patients, {
+    locationId: locations[0].id,
+    state: 'waiting',
+    priority: 'urgent',
+  });
   Object.assign(minBy(urgentPatients, 'addedAt'), LONG_NAME_FIELDS);
   members[0].name = 'Anna-Katharina Roth-Schulze zu Wiesental';
 }
@@ -26,6 +29,17 @@ async function swipeLeft(page, row) {
   await page.mouse.down();
   await page.mouse.move(x + 40, y + height / 2, { steps: 10 });
   await page.mouse.up();
+}
+
+/** Captures the first patient of the list, and the sheet of the main button. */
+async function captureNextStep(preview, capture, actionName) {
+  const { t, press } = preview;
+  await findPatientRow(preview, 0).click();
+  await capture(`detail-before-${actionName}`);
+  await press(t(`stateActions.${actionName}`));
+  await capture(`sheet-${actionName}`);
+  await press(t('common.close'));
+  await press(t('common.back'));
 }
 
 async function captureList(preview, capture) {
@@ -44,7 +58,14 @@ async function captureList(preview, capture) {
 
   await fill(t('common.search'), 'xyz');
   await capture('no-match');
+  await press(t('waitingList.searchArchive'));
   await press(t('common.clearSearch'));
+  await capture('list-archived');
+  await captureNextStep(preview, capture, 'restore');
+
+  await press(t('states.place_found'), 'tab');
+  await captureNextStep(preview, capture, 'in_treatment');
+  await press(t('states.waiting'), 'tab');
 }
 
 async function captureDetail(preview, capture) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { Icon, Text, Touchable } from '../components/ui';
+import { Icon, Row, Text, Touchable } from '../components/ui';
 import { radii, useColors } from '../theme';
 
 export function TabBarItem({ label, icon, badgeCount = 0, selected, onPress }) {
@@ -23,14 +23,15 @@ export function TabBarItem({ label, icon, badgeCount = 0, selected, onPress }) {
         selected && { backgroundColor: colors.primaryContainer },
       ]}
     >
-      <View>
+      {/* In a column, Yoga would limit the badge to the width of the icon. */}
+      <Row>
         <Icon name={icon} size={24} color={color} />
         {badgeCount > 0 && (
-          <Badge size={18} style={styles.badge}>
+          <Badge size={18} allowFontScaling={false} style={styles.badge}>
             {badgeCount}
           </Badge>
         )}
-      </View>
+      </Row>
       <Text
         variant="captionStrong"
         color={color}
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     top: -4,
     left: 14,
     fontSize: 11,
+    lineHeight: 18,
     fontWeight: '700',
   },
 });

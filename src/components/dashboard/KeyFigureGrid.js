@@ -41,7 +41,7 @@ export function KeyFigureGrid({ figures }) {
 
   return (
     <>
-      <Row gap="md" align="stretch">
+      <Row wrap gap="md" align="stretch">
         {renderStateCard(
           'waiting',
           figures.waitingCount,
@@ -53,7 +53,7 @@ export function KeyFigureGrid({ figures }) {
           t('dashboard.readyToStart'),
         )}
       </Row>
-      <Row gap="md" align="stretch">
+      <Row wrap gap="md" align="stretch">
         {renderStateCard(
           'in_treatment',
           inTreatmentCount,

@@ -58,7 +58,7 @@ export function PatientHeaderCard({ patient }) {
           describePatient(t, patient, calendar.today),
           locationName,
         )}
-        trailing={<PriorityBadge priority={patient.priority} />}
+        badge={<PriorityBadge priority={patient.priority} />}
       />
       {hasUnsentChanges(patient) && (
         <Row>

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { radii, spacing, useColors } from '../../theme';
-import { Column } from './Column';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import { Row } from './Row';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 
 /** `action` holds the props of an optional LinkButton. */
@@ -20,10 +20,12 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}
     >
       <Icon name={icon} color={tone} />
-      <Column fill>
+      <RowContent
+        minTextWidth={150}
+        trailing={action && <LinkButton inline color={tone} {...action} />}
+      >
         <Text color={tone}>{message}</Text>
-      </Column>
-      {action && <LinkButton inline color={tone} {...action} />}
+      </RowContent>
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { Column } from './Column';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,7 +22,7 @@ export function ListRow({
   return (
     <Container style={styles.row} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Column fill>
+      <RowContent trailing={trailing}>
         <Text variant="subheading" color={titleColor}>
           {title}
         </Text>
@@ -31,8 +31,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-      </Column>
-      {trailing}
+      </RowContent>
       {showChevron && <Icon name="chevron-right" color="secondaryText" />}
     </Container>
   );

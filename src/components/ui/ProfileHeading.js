@@ -1,17 +1,21 @@
+import { StyleSheet } from 'react-native';
 import { Avatar } from './Avatar';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** The first line of a person's detail screen. */
-export function ProfileHeading({ name, subtitle, trailing }) {
+/** The first line of a person's detail screen. `badge` moves below a long name. */
+export function ProfileHeading({ name, subtitle, badge, trailing }) {
   return (
     <Row gap="md">
       <Avatar name={name} />
-      <Column fill>
-        <Text variant="title" role="heading">
-          {name}
-        </Text>
+      <Column fill gap="xs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="title" role="heading" style={styles.name}>
+            {name}
+          </Text>
+          {badge}
+        </Row>
         <Text variant="caption" color="secondaryText">
           {subtitle}
         </Text>
@@ -20,3 +24,7 @@ export function ProfileHeading({ name, subtitle, trailing }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

@@ -42,6 +42,7 @@ export { StatStrip } from './StatStrip';
 export { StatusMessage } from './StatusMessage';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
+export { TextColumn } from './TextColumn';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
