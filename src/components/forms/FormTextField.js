@@ -1,5 +1,6 @@
 import { TextField } from '../ui';
 import { FormController } from './FormController';
+import { getReturnKeyProps } from './getReturnKeyProps';
 
 const KEYBOARD_PROPS = {
   text: { autoCapitalize: 'sentences' },
@@ -18,11 +19,6 @@ export function FormTextField({
   onChangeText,
   ...props
 }) {
-  const returnKeyProps = nextName && {
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(nextName),
-  };
   return (
     <FormController
       form={form}
@@ -39,7 +35,7 @@ export function FormTextField({
           error={error}
           autoComplete="off"
           {...KEYBOARD_PROPS[type]}
-          {...returnKeyProps}
+          {...getReturnKeyProps(form, nextName)}
           {...props}
         />
       )}

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useColors } from '../../theme';
 import { Column, IconButton, Text } from '../ui';
+import { useBottomPadding } from '../ui/useBottomPadding';
 import { BottomInsetContext, useContentPadding } from './ContentArea';
 import { HeaderBar } from './HeaderBar';
 
@@ -14,14 +15,19 @@ export function StackLayout({ title, actions, footer, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { paddingHorizontal } = useContentPadding(sizes.formWidth);
+  const { paddingBottom, keyboardVerticalOffset } = useBottomPadding();
   const footerStyle = {
     paddingHorizontal,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingBottom,
     backgroundColor: colors.surface,
     borderColor: colors.border,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? keyboardVerticalOffset : 0}
+      style={styles.screen}
+    >
       <HeaderBar>
         <IconButton
           icon="chevron-left"

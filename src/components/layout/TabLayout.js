@@ -1,13 +1,13 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme';
 import { LocationSwitcher } from '../locations/LocationSwitcher';
 import { Column, FloatingButton, Text } from '../ui';
+import { useBottomPadding } from '../ui/useBottomPadding';
 import { BottomInsetContext } from './ContentArea';
 import { HeaderBar } from './HeaderBar';
 
 /** Returns the distance between the floating tab bar and the bottom of the window. */
 export function useTabBarOffset() {
-  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return useBottomPadding().paddingBottom;
 }
 
 /** The frame of a tab's screen. `floatingAction` holds the props of an optional FloatingButton. */

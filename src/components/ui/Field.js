@@ -2,9 +2,9 @@ import { Column } from './Column';
 import { Text } from './Text';
 
 /** Puts a label above a control, and its error or hint below. */
-export function Field({ label, hint, error, children }) {
+export function Field({ label, hint, error, children, ...viewProps }) {
   return (
-    <Column gap="sm">
+    <Column gap="sm" {...viewProps}>
       {Boolean(label) && (
         <Text variant="label" color="secondaryText">
           {label}

@@ -45,7 +45,14 @@ function useCloseRequests(onClose) {
 }
 
 /** The base of Sheet and ConfirmDialog. It is open for as long as it is rendered. */
-export function Overlay({ label, justify, panelStyle, onClose, children }) {
+export function Overlay({
+  label,
+  justify,
+  panelStyle,
+  keyboardVerticalOffset,
+  onClose,
+  children,
+}) {
   const colors = useColors();
   const isTopOverlay = useIsTopOverlay();
   const [progress] = useState(() => new Animated.Value(0));
@@ -70,6 +77,7 @@ export function Overlay({ label, justify, panelStyle, onClose, children }) {
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={keyboardVerticalOffset}
         aria-hidden={!isTopOverlay}
         style={[styles.container, { justifyContent: justify }]}
       >

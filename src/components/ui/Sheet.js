@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing, useColors } from '../../theme';
 import { Column } from './Column';
 import { InlineIconButton } from './InlineIconButton';
@@ -8,18 +7,19 @@ import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
+import { useBottomPadding } from './useBottomPadding';
 
 /** A bottom sheet that is open for as long as it is rendered. `footer` does not scroll. */
 export function Sheet({ title, subtitle, footer, onClose, children }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const { paddingBottom, keyboardVerticalOffset } = useBottomPadding();
   return (
     <Overlay
       label={title}
       justify="flex-end"
       panelStyle={[styles.sheet, { paddingBottom }]}
+      keyboardVerticalOffset={keyboardVerticalOffset}
       onClose={onClose}
     >
       <View style={[styles.handle, { backgroundColor: colors.border }]} />

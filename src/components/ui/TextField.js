@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { radii, sizes, spacing, textStyles, useColors } from '../../theme';
 import { Field } from './Field';
+import { useKeepInView } from './useKeepInView';
 
 /** `trailing` is an icon or a button inside the field. Other props go to the TextInput. */
 export function TextField({
@@ -14,6 +15,7 @@ export function TextField({
 }) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const viewProps = useKeepInView(isFocused);
   const idleBorderColor = isFocused ? colors.primary : colors.outline;
   const boxColors = {
     borderColor: error ? colors.error : idleBorderColor,
@@ -28,7 +30,7 @@ export function TextField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} {...viewProps}>
       <View
         style={[
           styles.box,
@@ -38,6 +40,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}
@@ -70,7 +73,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     fontSize: textStyles.bodyLarge.fontSize,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  // maxHeight keeps the caret of a long text above the keyboard of a small phone.
+  multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
   trailing: {
     width: sizes.touchTarget,
     alignItems: 'center',
