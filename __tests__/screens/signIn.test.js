@@ -3,14 +3,18 @@ import { fetchSignInCode } from '../../dev/services/inbox';
 import { createPhone } from '../support/createPhone';
 import { renderApp } from '../support/renderApp';
 import { seedPractice } from '../support/seedPractice';
+import { setCurrentTime } from '../support/setCurrentTime';
+
+function generateEmail() {
+  return `${generateId()}@nextword.test`;
+}
 
 async function submitEmail(app, email) {
   await app.fill('Work e-mail', email);
   await app.press('Send me a code');
 }
 
-async function enterIncorrectCode(app) {
-  const email = `${generateId()}@nextword.test`;
+async function enterIncorrectCode(app, email = generateEmail()) {
   await submitEmail(app, email);
   await app.findByText('Check your e-mail');
   const incorrectCode =
@@ -63,6 +67,32 @@ test('a seventh digit does not submit a wrong code again', async () => {
   await app.fill('Six-digit code', `${incorrectCode}7`);
 
   expect(callFunction).not.toHaveBeenCalled();
+});
+
+test('a code that is pasted after a wrong one replaces it', async () => {
+  const app = renderApp(await createPhone());
+  const email = generateEmail();
+  const incorrectCode = await enterIncorrectCode(app, email);
+  await app.findByText(/That code is not correct/);
+
+  await app.fill(
+    'Six-digit code',
+    incorrectCode + (await fetchSignInCode(email)),
+  );
+
+  expect(await app.findByLabelText('Practice name')).toBeOnTheScreen();
+});
+
+test('a new code can be requested after 30 seconds, which empties the field', async () => {
+  const app = renderApp(await createPhone());
+  await enterIncorrectCode(app);
+  await app.findByText(/That code is not correct/);
+  setCurrentTime(Date.now() + 30000);
+
+  await app.press('Send a new code');
+  await app.findByText('A new code is on its way.');
+
+  expect(app.getByLabelText('Six-digit code')).toHaveDisplayValue('');
 });
 
 test('a member stays signed in after a restart', async () => {

@@ -3,16 +3,28 @@ import times from 'lodash/times';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { radii, sizes, useColors } from '../../theme';
 import { Row, Text } from '../ui';
+import { useKeepInView } from '../ui/useKeepInView';
+
+/** A whole code that is pasted or autofilled after `previousCode` replaces it. */
+function parseCode(text, previousCode) {
+  const digits = text.replace(/\D/g, '');
+  const isCodeAppended =
+    digits.startsWith(previousCode) &&
+    digits.length >= previousCode.length + CODE_LENGTH;
+  const startIndex = isCodeAppended ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + CODE_LENGTH);
+}
 
 /** Shows one box per digit. One invisible input covers them, so that paste and autofill work. */
 export function CodeInput({ label, value, onChange }) {
   const colors = useColors();
+  const viewProps = useKeepInView(true);
   const activeBoxStyle = [
     styles.activeBox,
     { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   ];
   return (
-    <View>
+    <View {...viewProps}>
       <Row aria-hidden>
         {times(CODE_LENGTH, index => (
           <View
@@ -30,9 +42,7 @@ export function CodeInput({ label, value, onChange }) {
       <TextInput
         aria-label={label}
         value={value}
-        onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
-        }
+        onChangeText={text => onChange(parseCode(text, value))}
         autoFocus
         caretHidden
         inputMode="numeric"

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthHeading } from '../../components/auth/AuthHeading';
 import { CodeInput } from '../../components/auth/CodeInput';
 import { CenteredLayout } from '../../components/layout';
-import { Button, Card, LinkButton } from '../../components/ui';
+import { Button, Card, LinkButton, Text } from '../../components/ui';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestCode } from '../../hooks/useRequestCode';
@@ -66,16 +66,17 @@ export function EnterCodeScreen({ navigation, route }) {
           loading={isVerifying}
           onPress={() => verifyCode(code)}
         />
-        <LinkButton
-          label={
-            remainingSeconds > 0
-              ? t('enterCode.resendIn', { seconds: remainingSeconds })
-              : t('enterCode.resend')
-          }
-          color={remainingSeconds > 0 ? 'text' : 'primary'}
-          disabled={remainingSeconds > 0 || isResending}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <Text color="secondaryText" align="center">
+            {t('enterCode.resendIn', { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <LinkButton
+            label={t('enterCode.resend')}
+            disabled={isResending}
+            onPress={resendCode}
+          />
+        )}
       </Card>
     </CenteredLayout>
   );
