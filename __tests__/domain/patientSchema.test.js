@@ -31,7 +31,7 @@ const VALID_VALUES = {
 test.each([
   ['firstName', '  ', 'validation.firstNameRequired'],
   ['lastName', '', 'validation.lastNameRequired'],
-  ['lastName', 'x'.repeat(101), 'validation.tooLong'],
+  ['lastName', 'x'.repeat(101), 'validation.tooLong:100'],
   ['diagnosis', '', 'validation.diagnosisRequired'],
   ['locationId', null, 'validation.locationRequired'],
   ['birthDate', '2027-01-09', 'validation.dateInFuture'],

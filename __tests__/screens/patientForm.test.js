@@ -74,6 +74,33 @@ test.each([
   },
 );
 
+test.each([
+  ['Articulation disorder', 'articulation'],
+  ['Stammer', null],
+  ['aphasia', 'aphasia'],
+])(
+  'changing the suggestion Articulation to %j stores the group %j',
+  async (diagnosis, expectedGroup) => {
+    const app = await openFilledForm({ diagnosis: '' });
+    await app.press('Articulation', 'checkbox');
+
+    await app.fill('Diagnosis', diagnosis);
+
+    expect((await savePatient(app)).diagnosisGroup).toBe(expectedGroup);
+  },
+);
+
+test('the error of a text that is too long names the limit', async () => {
+  const app = await openFilledForm();
+  await app.fill('Notes', 'x'.repeat(10001));
+
+  await app.press('Save patient');
+
+  expect(
+    await app.findByText('Use at most 10,000 characters.'),
+  ).toBeOnTheScreen();
+});
+
 test('invalid input marks its field and the form stays filled', async () => {
   const app = await openFilledForm({ diagnosis: '' });
 

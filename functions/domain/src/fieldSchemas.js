@@ -1,4 +1,4 @@
-// Each error message is a key of the app's locale files.
+// Each error message is a key of the app's locale files, optionally followed by `:<limit>`.
 import { z } from 'zod';
 import {
   LANGUAGES,
@@ -10,13 +10,19 @@ import {
 import { isCalendarDate, isTimeZone } from './dates.js';
 import { collapseWhitespace, normalizePhone } from './text.js';
 
-const TOO_LONG = 'validation.tooLong';
 const EARLIEST_DATE = '1900-01-01';
 
 // Allows internationalised domains such as logopädie-park.de. Excludes the characters that
 // separate addresses in a mail header.
 const EMAIL_PATTERN =
   /^[^\s@,;:<>()[\]"\\]+@([^\s@,;:<>()[\]"\\/.]+\.)+[^\s@,;:<>()[\]"\\/.]{2,}$/;
+
+function createLengthCheck(maxLength) {
+  return z.maxLength(maxLength, {
+    error: `validation.tooLong:${maxLength}`,
+    abort: true,
+  });
+}
 
 export const documentIdSchema = z.string().regex(/^[\w-]{1,128}$/);
 export const locationIdSchema = z
@@ -26,19 +32,22 @@ export const languageSchema = z.enum(LANGUAGES);
 export const timeZoneSchema = z
   .string()
   .refine(isTimeZone, 'validation.timeZoneInvalid');
-export const notesSchema = z.string().trim().max(MAX_NOTES_LENGTH, TOO_LONG);
+export const notesSchema = z
+  .string()
+  .trim()
+  .check(createLengthCheck(MAX_NOTES_LENGTH));
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(MAX_EMAIL_LENGTH, { error: TOO_LONG, abort: true })
+  .check(createLengthCheck(MAX_EMAIL_LENGTH))
   .regex(EMAIL_PATTERN, 'validation.emailInvalid');
 
 export const phoneSchema = z
   .string()
   .overwrite(normalizePhone)
-  .max(MAX_PHONE_LENGTH, { error: TOO_LONG, abort: true })
+  .check(createLengthCheck(MAX_PHONE_LENGTH))
   .regex(/^\+? ?\d[\d ]*$/, 'validation.phoneInvalid');
 
 export const calendarDateSchema = z
@@ -56,7 +65,10 @@ export function createPastDateSchema(today) {
 }
 
 export function createTextSchema(maxLength = MAX_NAME_LENGTH) {
-  return z.string().overwrite(collapseWhitespace).max(maxLength, TOO_LONG);
+  return z
+    .string()
+    .overwrite(collapseWhitespace)
+    .check(createLengthCheck(maxLength));
 }
 
 export function createRequiredTextSchema(requiredMessage, maxLength) {

@@ -4,6 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollContext } from '../ui/ScrollArea';
 
+function translateError(t, { message }) {
+  const [key, limit] = message.split(':');
+  return t(key, { limit: Number(limit) });
+}
+
 /**
  * Connects a control to the field `name` of a form, and scrolls to it when it has the first error.
  * `render` receives `{ value, onChange, onBlur, error, inputRef }`.
@@ -27,7 +32,7 @@ export function FormController({ form, name, render }) {
   );
 
   const { value, onChange, onBlur } = field;
-  const error = fieldState.error && t(fieldState.error.message);
+  const error = fieldState.error && translateError(t, fieldState.error);
   return (
     <View ref={containerRef} collapsable={false}>
       {render({ value, onChange, onBlur, error, inputRef })}

@@ -35,7 +35,9 @@ export function AssignedTherapistCard({ patient }) {
               : formatSpecialties(t, therapist)
           }
           onPress={() =>
-            navigation.push('TherapistDetail', { therapistId: therapist.id })
+            navigation.navigate('TherapistDetail', {
+              therapistId: therapist.id,
+            })
           }
         />
       ) : (

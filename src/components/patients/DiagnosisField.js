@@ -6,6 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../forms';
 import { Chip, ChipScroller } from '../ui';
 
+function startsWithText(text, prefix) {
+  return foldText(text.trim()).startsWith(foldText(prefix.trim()));
+}
+
 /** Free text with suggestions. A suggestion also sets diagnosisGroup. */
 export function DiagnosisField({ form }) {
   const { t } = useTranslation();
@@ -14,8 +18,7 @@ export function DiagnosisField({ form }) {
     name: ['diagnosis', 'diagnosisGroup'],
   });
   const getLabel = group => t(`diagnosisGroups.${group}`);
-  const isCompletion = group =>
-    foldText(getLabel(group)).startsWith(foldText(diagnosis.trim()));
+  const isCompletion = group => startsWithText(getLabel(group), diagnosis);
   const suggestions = sortBy(
     DIAGNOSIS_GROUPS,
     group => !isCompletion(group) || getLabel(group) === diagnosis,
@@ -39,6 +42,27 @@ export function DiagnosisField({ form }) {
     setGroup(group);
   }
 
+  // Extending or shortening a suggestion keeps its group. Typing over it does not.
+  function isSuggestionReplaced(text) {
+    const label = getLabel(selectedGroup);
+    return (
+      startsWithText(diagnosis, label) &&
+      !startsWithText(text, label) &&
+      !startsWithText(label, text)
+    );
+  }
+
+  function handleChangeText(text) {
+    const typedGroup = DIAGNOSIS_GROUPS.find(
+      group => foldText(getLabel(group)) === foldText(text.trim()),
+    );
+    if (typedGroup) {
+      setGroup(typedGroup);
+    } else if (selectedGroup && (text === '' || isSuggestionReplaced(text))) {
+      setGroup(null);
+    }
+  }
+
   return (
     <>
       <FormTextField
@@ -46,7 +70,7 @@ export function DiagnosisField({ form }) {
         name="diagnosis"
         nextName="phone"
         label={t('fields.diagnosis')}
-        onChangeText={text => text === '' && setGroup(null)}
+        onChangeText={handleChangeText}
       />
       <ChipScroller>
         {suggestions.map(group => {

@@ -41,7 +41,7 @@ export function DuplicateWarning({ form, patientId }) {
       action={{
         label: t('common.open'),
         onPress: () =>
-          navigation.push('PatientDetail', { patientId: duplicate.id }),
+          navigation.navigate('PatientDetail', { patientId: duplicate.id }),
       }}
     />
   );

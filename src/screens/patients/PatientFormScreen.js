@@ -12,9 +12,11 @@ import { LocationField } from '../../components/locations/LocationField';
 import { DiagnosisField } from '../../components/patients/DiagnosisField';
 import { DuplicateWarning } from '../../components/patients/DuplicateWarning';
 import { PreferredTimesCard } from '../../components/patients/PreferredTimesCard';
-import { Card, Column, Row } from '../../components/ui';
+import { Card, Row, TextColumn } from '../../components/ui';
 import { usePatientForm } from '../../hooks/usePatientForm';
 import { useCalendar, useDocument } from '../../hooks/useSync';
+
+const MIN_NAME_FIELD_WIDTH = 120;
 
 /** Edits the patient of the route parameter `patientId`, or adds one. */
 export function PatientFormScreen({ route }) {
@@ -29,14 +31,15 @@ export function PatientFormScreen({ route }) {
     label: t(`priorities.${value}`),
   })).reverse();
 
-  if (patientId && !patient) {
+  // Saving another location can remove the patient from the cache for a moment.
+  if (patientId && !patient && !form.isSaving) {
     return <RecordGoneLayout title={title} />;
   }
   return (
     <FormLayout title={title} form={form} saveLabel={t('patientForm.save')}>
       <Card>
-        <Row gap="md" align="flex-start">
-          <Column fill>
+        <Row wrap gap="md" align="flex-start">
+          <TextColumn minWidth={MIN_NAME_FIELD_WIDTH}>
             <FormTextField
               form={form}
               name="firstName"
@@ -44,8 +47,8 @@ export function PatientFormScreen({ route }) {
               nextName="lastName"
               label={t('fields.firstName')}
             />
-          </Column>
-          <Column fill>
+          </TextColumn>
+          <TextColumn minWidth={MIN_NAME_FIELD_WIDTH}>
             <FormTextField
               form={form}
               name="lastName"
@@ -53,11 +56,12 @@ export function PatientFormScreen({ route }) {
               nextName="birthDate"
               label={t('fields.lastName')}
             />
-          </Column>
+          </TextColumn>
         </Row>
         <FormDateField
           form={form}
           name="birthDate"
+          nextName="diagnosis"
           maximumDate={today}
           label={t('common.optional', { label: t('fields.birthDate') })}
         />

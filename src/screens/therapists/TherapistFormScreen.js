@@ -35,7 +35,8 @@ export function TherapistFormScreen({ route }) {
     ...members.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
-  if (therapistId && !therapist) {
+  // Saving another location can remove the therapist from the cache for a moment.
+  if (therapistId && !therapist && !form.isSaving) {
     return <RecordGoneLayout title={title} />;
   }
   return (
