@@ -1,5 +1,6 @@
 import { DAY_MS } from '@nextword/domain/dates';
 import { estimateWait, measureQueueFlow } from '@nextword/domain/waitEstimate';
+import range from 'lodash/range';
 import {
   collectSamples,
   summarizeSamples,
@@ -14,6 +15,7 @@ describe('measureQueueFlow', () => {
     return buildPatient({
       state: 'in_treatment',
       addedAt: subtractDays(ageInDays + waitingDays),
+      consentAt: subtractDays(ageInDays + waitingDays),
       placedAt: subtractDays(ageInDays),
     });
   }
@@ -49,6 +51,22 @@ describe('measureQueueFlow', () => {
     ).toBe(0);
   });
 
+  test.each(['placedAt', 'archivedAt'])(
+    'ignores a backdated entry whose %s is on the day of its import',
+    fieldName => {
+      const patient = buildPatient({
+        addedAt: subtractDays(300),
+        consentAt: subtractDays(3),
+        [fieldName]: subtractDays(2.9),
+      });
+
+      expect(measureQueueFlow([patient], 'normal', now)).toMatchObject({
+        placementCount: 0,
+        dropoutCount: 0,
+      });
+    },
+  );
+
   test.each([
     ['urgent', 0],
     ['high', 1],
@@ -73,6 +91,7 @@ describe('measureQueueFlow', () => {
     const archiveFields = {
       state: 'archived',
       addedAt: subtractDays(300),
+      consentAt: subtractDays(300),
       archivedAt: subtractDays(2),
     };
     const patients = [
@@ -100,9 +119,9 @@ describe('estimateWait', () => {
   };
 
   test.each([
-    [1, 0, 12],
-    [10, 2, 30],
-    [30, 6, 70],
+    [1, 0, 20],
+    [10, 1, 33],
+    [30, 3, 63],
   ])('position %i waits %i to %i weeks', (position, minWeeks, maxWeeks) => {
     expect(estimateWait(patient, position, queueFlow)).toEqual({
       status: 'estimated',
@@ -111,11 +130,18 @@ describe('estimateWait', () => {
     });
   });
 
-  test('a patient who can come at any time waits less', () => {
-    expect(
-      estimateWait(buildPatient({ preferredSlots: [] }), 30, queueFlow),
-    ).toMatchObject({ minWeeks: 3, maxWeeks: 40 });
-  });
+  test.each([
+    [['mon_morning', 'tue_morning'], 57],
+    [['mon_morning', 'tue_morning', 'wed_morning', 'thu_morning'], 54],
+    [[], 51],
+  ])(
+    'preferredSlots %j give an upper bound of %i weeks',
+    (preferredSlots, expectedWeeks) => {
+      expect(
+        estimateWait(buildPatient({ preferredSlots }), 30, queueFlow).maxWeeks,
+      ).toBe(expectedWeeks);
+    },
+  );
 
   test.each([
     [{ placementCount: 9 }, 'too_few_placements'],
@@ -135,11 +161,18 @@ describe('estimateWait', () => {
     });
   });
 
-  test('at least 75% of simulated waits are inside the range', () => {
-    const samples = [2001, 2002, 2003].flatMap(seed =>
-      [1.1, 1.4].flatMap(load => collectSamples({ seed, slotCount: 80, load })),
-    );
+  test.each([
+    { slotCount: 25, load: 1.1 },
+    { slotCount: 80, load: 1.4 },
+    { slotCount: 80, load: 2, hasPreferredSlots: false },
+  ])(
+    'at least three in four simulated waits are inside the range for %j',
+    scenario => {
+      const samples = range(2001, 2009).flatMap(seed =>
+        collectSamples({ ...scenario, seed }),
+      );
 
-    expect(summarizeSamples(samples).coverage).toBeGreaterThanOrEqual(0.75);
-  });
+      expect(summarizeSamples(samples).coverage).toBeGreaterThanOrEqual(0.75);
+    },
+  );
 });

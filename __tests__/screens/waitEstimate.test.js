@@ -6,11 +6,13 @@ import { seedPractice } from '../support/seedPractice';
 
 function buildPlacementFields(ageInDays, priority = 'normal') {
   const placedAt = Date.now() - ageInDays * DAY_MS;
+  const addedAt = placedAt - 20 * DAY_MS;
   return {
     state: 'archived',
     priority,
     placedAt,
-    addedAt: placedAt - 20 * DAY_MS,
+    addedAt,
+    consentAt: addedAt,
   };
 }
 
@@ -33,7 +35,7 @@ test('a waiting patient has a position, a range and its basis', async () => {
     times(10, () => buildPlacementFields(30)),
   );
 
-  expect(app.getByText('Up to 16 more weeks')).toBeOnTheScreen();
+  expect(app.getByText('Up to 22 more weeks')).toBeOnTheScreen();
   expect(app.getByText('Position 1 at this location')).toBeOnTheScreen();
   expect(
     app.getByText(/10 placements here in the last 180 days/),

@@ -10,14 +10,18 @@ const MIN_WINDOW_DAYS = 30;
 const MAX_EXPECTED_WEEKS = 104;
 
 // Chosen on the backtest's tuning seeds.
-const ANY_TIME_FACTOR = 0.5;
-const LOWER_BOUND_FACTOR = 0.2;
-const UPPER_BOUND_FACTOR = 2;
-const UPPER_BOUND_MARGIN_WEEKS = 10;
+const LOWER_BOUND_DIVISOR = 10;
+const UPPER_BOUND_FACTOR = 1.5;
+const BASE_MARGIN_WEEKS = 6;
+const SINGLE_SLOT_MARGIN_WEEKS = 12;
 
-/** False for a patient entered and placed at once, as when a practice types in its caseload. */
-function hasBeenQueued({ addedAt, placedAt }) {
-  return placedAt === null || placedAt - addedAt >= DAY_MS;
+/**
+ * False for a patient placed or archived within a day of being entered, as when a practice imports
+ * its existing caseload. consentAt is the record's creation time, whereas addedAt can be backdated.
+ */
+function hasBeenQueued({ consentAt, placedAt, archivedAt }) {
+  const dequeuedAt = placedAt ?? archivedAt;
+  return dequeuedAt === null || dequeuedAt - consentAt >= DAY_MS;
 }
 
 /** A location's window starts no earlier than its first recorded placement. */
@@ -58,6 +62,13 @@ export function measureQueueFlow(locationPatients, priority, now) {
   };
 }
 
+/** The fewer `preferredSlots` there are, the longer it can take until one of them is free. */
+function calculateMarginWeeks(preferredSlots) {
+  return preferredSlots.length === 0
+    ? BASE_MARGIN_WEEKS
+    : BASE_MARGIN_WEEKS + SINGLE_SLOT_MARGIN_WEEKS / preferredSlots.length;
+}
+
 /**
  * Returns the remaining wait as `{ status: 'estimated', minWeeks, maxWeeks }`, or only a `status`
  * of 'too_few_placements' or 'not_moving'.
@@ -75,9 +86,7 @@ export function estimateWait(patient, position, queueFlow) {
   const positionsPerWeek =
     (placementCount + dropoutCount / 2 - higherPriorityCount) /
     (windowDays / 7);
-  const availabilityFactor =
-    patient.preferredSlots.length === 0 ? ANY_TIME_FACTOR : 1;
-  const expectedWeeks = (position / positionsPerWeek) * availabilityFactor;
+  const expectedWeeks = position / positionsPerWeek;
   if (
     placementCount <= higherPriorityCount ||
     expectedWeeks > MAX_EXPECTED_WEEKS
@@ -86,8 +95,10 @@ export function estimateWait(patient, position, queueFlow) {
   }
   return {
     status: 'estimated',
-    minWeeks: Math.floor(expectedWeeks * LOWER_BOUND_FACTOR),
-    maxWeeks:
-      Math.ceil(expectedWeeks * UPPER_BOUND_FACTOR) + UPPER_BOUND_MARGIN_WEEKS,
+    minWeeks: Math.floor(expectedWeeks / LOWER_BOUND_DIVISOR),
+    maxWeeks: Math.ceil(
+      expectedWeeks * UPPER_BOUND_FACTOR +
+        calculateMarginWeeks(patient.preferredSlots),
+    ),
   };
 }
