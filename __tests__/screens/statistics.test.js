@@ -1,6 +1,8 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, within } from '@testing-library/react-native';
 import { renderSignedInApp } from '../support/renderApp';
 import { seedPractice } from '../support/seedPractice';
+import { seedPracticeAtNoon } from '../support/seedPracticeAtNoon';
+import { setCurrentTime } from '../support/setCurrentTime';
 import { enterDateRange, openStatistics } from '../support/statisticsActions';
 
 async function seedHistory() {
@@ -72,6 +74,35 @@ test('a preset with no placements shows no average', async () => {
     await app.findByLabelText('Average wait: —, Nobody was placed'),
   ).toBeOnTheScreen();
 });
+
+test('a preset includes the new day when the screen stays open overnight', async () => {
+  const practice = await seedPracticeAtNoon();
+  await practice.addPatient({ addedAt: practice.getTimestamp(1, '07:30') });
+  const app = await renderSignedInApp(practice.admin);
+  await openStatistics(app);
+  await app.findByLabelText('New entries: 0');
+
+  act(() => app.device.appState.setStatus('background'));
+  setCurrentTime(practice.getTimestamp(1, '08:00'));
+  act(() => app.device.appState.setStatus('active'));
+
+  expect(app.getByLabelText('New entries: 1')).toBeOnTheScreen();
+});
+
+test.each([
+  [300, 'Feb'],
+  [150, 'F'],
+])(
+  'a month chart %i wide labels February as %s',
+  async (width, expectedLabel) => {
+    const app = await openFirstQuarter((await seedHistory()).admin);
+    const [chart] = app.getAllByRole('img');
+
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width } } });
+
+    expect(within(chart).getByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
 
 test('a range that ends before it starts is refused', async () => {
   const app = await openFirstQuarter((await seedPractice()).admin);

@@ -1,5 +1,4 @@
 import { getPresetRanges } from '@nextword/domain/dateRanges';
-import findKey from 'lodash/findKey';
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +7,17 @@ import { useCalendar } from '../../hooks/useSync';
 import { Chip, OptionSheet } from '../ui';
 import { CustomRangeSheet } from './CustomRangeSheet';
 
-export function DateRangeFilter({ range, onChange }) {
+/** `periodName` is a preset's name or 'custom'. `onChange` receives `{ name, customRange }`. */
+export function DateRangeFilter({ periodName, range, onChange }) {
   const { t } = useTranslation();
   const { today } = useCalendar();
   const { formatWithPattern } = useDateFormatter();
   const [openSheetName, setOpenSheetName] = useState(null);
-  const presetRanges = getPresetRanges(today);
-  const presetName = findKey(presetRanges, range);
-  const patternKey = presetName
-    ? 'statistics.monthYearPattern'
-    : 'dates.dayMonthYearPattern';
+  const periodNames = [...Object.keys(getPresetRanges(today)), 'custom'];
+  const patternKey =
+    periodName === 'custom'
+      ? 'dates.dayMonthYearPattern'
+      : 'statistics.monthYearPattern';
   const label = uniq(
     [range.startDate, range.endDate].map(date =>
       formatWithPattern(date, patternKey),
@@ -29,7 +29,7 @@ export function DateRangeFilter({ range, onChange }) {
     if (name === 'custom') {
       setOpenSheetName('custom');
     } else {
-      onChange(presetRanges[name]);
+      onChange({ name });
     }
   }
 
@@ -45,11 +45,11 @@ export function DateRangeFilter({ range, onChange }) {
       {openSheetName === 'presets' && (
         <OptionSheet
           title={t('dateRange.title')}
-          options={[...Object.keys(presetRanges), 'custom'].map(value => ({
+          options={periodNames.map(value => ({
             value,
             label: t(`dateRange.options.${value}`),
           }))}
-          value={presetName ?? 'custom'}
+          value={periodName}
           onChange={selectOption}
           onClose={closeSheet}
         />
@@ -57,7 +57,7 @@ export function DateRangeFilter({ range, onChange }) {
       {openSheetName === 'custom' && (
         <CustomRangeSheet
           range={range}
-          onChange={onChange}
+          onChange={customRange => onChange({ name: 'custom', customRange })}
           onClose={closeSheet}
         />
       )}

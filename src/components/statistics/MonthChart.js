@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -10,28 +10,36 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { Text } from '../ui';
 import { MonthBar } from './MonthBar';
 
-const MAX_NAMED_MONTHS = 6;
-const MAX_UNSCROLLED_MONTHS = 12;
+const MONTHS_PER_YEAR = 12;
 const NAMED_COLUMN_WIDTH = 38;
 const INITIAL_COLUMN_WIDTH = 21;
+// A count of three digits is wider than INITIAL_COLUMN_WIDTH.
+const MAX_COUNT_WITH_INITIALS = 99;
 
 /**
- * Draws `countField` of each of `months`. Up to a year fits the card, with initials for more than
- * six months. A longer range scrolls and starts at its latest month.
+ * Draws `countField` of each of `months`. Up to a year uses initials where the names do not fit.
+ * A chart that is wider than its card scrolls and starts at its latest month.
  */
 export function MonthChart({ months, countField, color }) {
   const { t } = useTranslation();
   const { formatWithPattern } = useDateFormatter();
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
   const bars = months.map(entry => ({
     month: entry.month,
     count: entry[countField],
   }));
   const maxCount = Math.max(1, ...bars.map(bar => bar.count));
-  const isLongRange = bars.length > MAX_UNSCROLLED_MONTHS;
-  const hasInitials = bars.length > MAX_NAMED_MONTHS && !isLongRange;
-  const columnWidth = hasInitials ? INITIAL_COLUMN_WIDTH : NAMED_COLUMN_WIDTH;
+  const getChartWidth = columnWidth => bars.length * columnWidth * fontScale;
+  const isLongRange = bars.length > MONTHS_PER_YEAR;
+  const hasInitials =
+    !isLongRange &&
+    maxCount <= MAX_COUNT_WITH_INITIALS &&
+    getChartWidth(NAMED_COLUMN_WIDTH) > viewportWidth;
+  const minWidth = getChartWidth(
+    hasInitials ? INITIAL_COLUMN_WIDTH : NAMED_COLUMN_WIDTH,
+  );
   const description = bars
     .map(
       ({ month, count }) =>
@@ -59,6 +67,7 @@ export function MonthChart({ months, countField, color }) {
         ref={scrollViewRef}
         horizontal
         contentContainerStyle={styles.scrollContent}
+        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={() =>
           scrollViewRef.current.scrollToEnd({ animated: false })
         }
@@ -67,15 +76,12 @@ export function MonthChart({ months, countField, color }) {
           accessible
           role="img"
           aria-label={description}
-          style={[
-            styles.bars,
-            { minWidth: bars.length * columnWidth * fontScale },
-          ]}
+          style={[styles.bars, { minWidth }]}
         >
           {bars.map(renderBar)}
         </View>
       </ScrollView>
-      {isLongRange && (
+      {minWidth > viewportWidth && (
         <Text variant="caption" color="secondaryText">
           {t('statistics.scrollHint')}
         </Text>

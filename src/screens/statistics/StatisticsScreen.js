@@ -1,5 +1,5 @@
 import { getPresetRanges } from '@nextword/domain/dateRanges';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentArea, StackLayout } from '../../components/layout';
 import { DateRangeFilter } from '../../components/statistics/DateRangeFilter';
@@ -23,7 +23,11 @@ export function StatisticsScreen() {
   const currentLocationId = useSelector(selectCurrentLocationId);
   const locationOptions = useLocationOptions();
   const [selectedLocationId, setSelectedLocationId] = useState(null);
-  const [range, setRange] = useState(() => getPresetRanges(today).last6Months);
+  const [period, setPeriod] = useState({ name: 'last6Months' });
+  const range = useMemo(
+    () => period.customRange ?? getPresetRanges(today)[period.name],
+    [period, today],
+  );
   const [exportWorkbook, isExporting] = useWorkbookExport();
   // The member can lose access to the selected location while the screen is open.
   const locationId = locationOptions.some(
@@ -57,7 +61,11 @@ export function StatisticsScreen() {
       <FirstSyncBoundary locationId={locationId}>
         <ContentArea>
           <Row wrap>
-            <DateRangeFilter range={range} onChange={setRange} />
+            <DateRangeFilter
+              periodName={period.name}
+              range={range}
+              onChange={setPeriod}
+            />
             <LocationFilter
               options={locationOptions}
               value={locationId}
