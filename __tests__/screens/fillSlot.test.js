@@ -1,10 +1,10 @@
 import { DAY_MS } from '@nextword/domain/dates';
 import { act, waitFor } from '@testing-library/react-native';
-import { writeDocuments } from '../../dev/seed/writeDocuments';
 import { findListRows } from '../support/findListRows';
 import { openPatient } from '../support/patientActions';
 import { renderSignedInApp } from '../support/renderApp';
 import { readServerDocument, seedPractice } from '../support/seedPractice';
+import { updateOnServer } from '../support/serverChanges';
 
 /** Karl and then Elif can come on Tuesday mornings. Paul is first in line but cannot. */
 async function seedQueue() {
@@ -29,17 +29,18 @@ async function seedQueue() {
       },
       {
         firstName: 'Elif',
+        guardianName: 'Aylin Müller',
         diagnosisGroup: 'voice',
         addedAt: Date.now() - 90 * DAY_MS,
       },
     ].map(practice.addPatient),
   );
-  const addSlotHolder = state =>
+  const addSlotHolder = (state, assignedSlot = 'tue_morning') =>
     practice.addPatient({
       firstName: 'Otto',
       state,
       therapistId: therapist.id,
-      assignedSlot: 'tue_morning',
+      assignedSlot,
     });
   return { practice, therapist, karl, elif, addSlotHolder };
 }
@@ -118,20 +119,50 @@ test('five taps lead from the dashboard to a call when no default fits', async (
   expect(app.device.links.openedUrls).toEqual(['tel:01713920077']);
 });
 
-test('a patient who returns to waiting is not offered the slot that they gave up', async () => {
-  const { practice, addSlotHolder } = await seedQueue();
-  await addSlotHolder('place_found');
-  const app = await renderSignedInApp(practice.admin);
-  await openPatient(app, 'Otto Müller');
+describe('a patient who returns to waiting', () => {
+  async function openFreedSlot(assignedSlot) {
+    const { practice, addSlotHolder } = await seedQueue();
+    await addSlotHolder('place_found', assignedSlot);
+    const app = await renderSignedInApp(practice.admin);
+    await openPatient(app, 'Otto Müller');
+    await app.press('More actions');
+    await app.press('Return to waiting');
+    await app.findByText(/slot becomes free/);
+    await app.press('Return to waiting');
+    await app.press('Fill the slot');
+    return app;
+  }
 
-  await app.press('More actions');
-  await app.press('Return to waiting');
-  await app.findByText(/slot becomes free/);
-  await app.press('Return to waiting');
-  await app.press('Back');
-  await app.press('Fill the slot');
+  test('is not offered the slot that they gave up', async () => {
+    const app = await openFreedSlot('tue_morning');
 
-  await expectCards(app, [/Karl/, /Elif/]);
+    await expectCards(app, [/Karl/, /Elif/]);
+  });
+
+  test('is offered another slot', async () => {
+    const app = await openFreedSlot('tue_morning');
+
+    await app.press('Wed', 'radio');
+
+    await expectCards(app, [/Elif/, /Otto/]);
+  });
+
+  test('stays excluded while the time of an unrecorded slot is selected', async () => {
+    const app = await openFreedSlot(null);
+
+    await app.press('Tue', 'radio');
+    await app.press('Morning', 'radio');
+
+    await expectCards(app, [/Karl/, /Elif/]);
+  });
+});
+
+test('a card names the guardian to ask for', async () => {
+  const { practice } = await seedQueue();
+
+  const app = await openTuesdayMorning(practice.admin);
+
+  await expectCards(app, [/Karl/, /Elif.*Ask for Aylin Müller/]);
 });
 
 test('a card shows why the patient fits and their prescription status', async () => {
@@ -217,8 +248,8 @@ test('a therapist who is deactivated meanwhile can no longer be given patients',
   const { practice, therapist } = await seedQueue();
   const app = await openTuesdayMorning(practice.admin);
 
-  await writeDocuments({
-    therapists: [{ ...therapist, active: false, updatedAt: Date.now() }],
+  await updateOnServer(practice.admin, 'therapists', therapist, {
+    active: false,
   });
 
   expect(await app.findByText(/no longer active/)).toBeOnTheScreen();

@@ -15,7 +15,7 @@ function editDocuments(documents) {
 }
 
 async function captureFillSlot({ t, press }, capture) {
-  await press(new RegExp(t('freeSlots.subtitle')));
+  await press(new RegExp(t('fillSlot.title')));
   await capture('choose-therapist');
   await press(/Tim Berger/, 'radio');
   await press(t('weekdays.sat'), 'radio');
@@ -50,6 +50,18 @@ function scrollToText({ app, t }, key) {
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
+async function captureStateSheets(preview, capture) {
+  const { t, press } = preview;
+  await openPatient(preview, 'place_found', 0);
+  await press(t('assignTherapist.changeTitle'));
+  await capture('change-therapist');
+  await press(t('common.close'));
+  await press(t('states.waiting'), 'radio');
+  await capture('return-to-waiting');
+  await press(t('common.close'));
+  await press(t('common.back'));
+}
+
 export async function runScenario(preview, capture) {
   const { t, press, waitForText } = preview;
   await signInToDemoPractice(preview, { editDocuments });
@@ -69,7 +81,11 @@ export async function runScenario(preview, capture) {
   await waitForText(t('fillSlot.offer'));
   await capture('offer');
   await press(t('common.dismiss'));
+  await press(t('stateActions.restore'));
+  await capture('restore');
+  await press(t('common.close'));
   await press(t('common.back'));
+  await captureStateSheets(preview, capture);
 
   await press(t('titles.therapists'), 'tab');
   await press(t('capacityPlanning.title'), 'radio');

@@ -2,10 +2,11 @@ import { matchesSpecialty } from '@nextword/domain/slotCandidates';
 import { useTranslation } from 'react-i18next';
 import { useShallowSelector } from '../../hooks/useSync';
 import { selectPatientWarnings } from '../../store/patientSelectors';
+import { PriorityBadge } from '../patients/PriorityBadge';
 import { PrescriptionWarningBadge } from '../prescriptions/PrescriptionWarningBadge';
 import { Badge, Row } from '../ui';
 
-/** Shows why `patient` fits the slot, and the status of their prescription. */
+/** Shows the priority of `patient`, why they fit the slot, and their prescription status. */
 export function CandidateBadges({ patient, therapist }) {
   const { t } = useTranslation();
   const { prescriptionStatus, remainingDays } = useShallowSelector(
@@ -14,6 +15,7 @@ export function CandidateBadges({ patient, therapist }) {
   );
   return (
     <Row wrap gap="xs">
+      <PriorityBadge priority={patient.priority} />
       <Badge
         tone="success"
         icon="check"

@@ -7,7 +7,6 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useCalendar, useSelector } from '../../hooks/useSync';
 import { selectPatientContacts } from '../../store/documentSelectors';
 import { joinDetails } from '../../utils/joinDetails';
-import { PriorityBadge } from '../patients/PriorityBadge';
 import {
   Avatar,
   Button,
@@ -42,22 +41,25 @@ export function CandidateCard({
   });
 
   return (
-    <Card testID="candidate-card">
+    <Card gap="sm" testID="candidate-card">
       <ListRow
+        showChevron
         leading={<Avatar name={name} />}
         title={name}
         subtitle={joinDetails(
-          t('common.dayCount', {
+          t('fillSlot.waitingDays', {
             count: calculateWaitingDays(patient, calendar),
           }),
           patient.diagnosis,
         )}
-        trailing={<PriorityBadge priority={patient.priority} />}
         onPress={() =>
           navigation.push('PatientDetail', { patientId: patient.id })
         }
       />
       <CandidateBadges patient={patient} therapist={therapist} />
+      {Boolean(patient.guardianName) && (
+        <Text>{t('fillSlot.guardian', { name: patient.guardianName })}</Text>
+      )}
       <Row>
         <Column fill>
           <Text variant="caption" color="secondaryText">

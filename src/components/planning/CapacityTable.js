@@ -31,9 +31,7 @@ export function CapacityTable({ capacities }) {
         }
         style={[styles.row, styles.bodyRow]}
       >
-        <Text numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
+        <Text style={styles.name}>{name}</Text>
         <Text align="right" style={styles.slots}>
           {weeklySlots}
         </Text>

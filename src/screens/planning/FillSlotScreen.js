@@ -15,36 +15,47 @@ import {
 } from '../../store/locationSelectors';
 import { selectActiveCapacities } from '../../store/therapistSelectors';
 
+/** Returns the patient who gave up the selected slot. An unrecorded slot may have been any slot. */
+function getExcludedPatientId(params, therapistId, slot) {
+  const isFreedSlot =
+    params.therapistId === therapistId &&
+    (!params.slot || params.slot === slot);
+  return isFreedSlot ? params.previousPatientId : undefined;
+}
+
 /**
  * The route has a `therapistId`, or the `locationId` whose therapists to choose from. For a slot that
  * was just freed it also has `slot` and `previousPatientId`, who is not offered that slot again.
+ * The selection is kept in the route too, so that navigating to the open screen resets it.
  */
-export function FillSlotScreen({ navigation, route }) {
+export function FillSlotScreen({ navigation, route: { params } }) {
   const {
     locationId = ALL_LOCATIONS,
-    therapistId,
-    previousPatientId,
-  } = route.params;
+    selectedTherapistId,
+    selectedSlot,
+  } = params;
   const { t } = useTranslation();
   const { today } = useCalendar();
   const locations = useSelector(selectActiveLocations);
   const capacities = useSelector(selectActiveCapacities, locationId);
   // Starting with the sheet open saves one tap between the dashboard and the call.
   const [isSheetOpen, setIsSheetOpen] = useState(
-    !therapistId && capacities.length > 1,
+    !params.therapistId && capacities.length > 1,
   );
   // Fixed when the screen opens, so that a placement does not switch the therapist.
   const [defaultTherapistId] = useState(
     () => maxBy(capacities, 'freeSlots')?.therapist.id,
   );
+  const therapistId =
+    selectedTherapistId ?? params.therapistId ?? defaultTherapistId;
   const capacity = capacities.find(
-    ({ therapist }) => therapist.id === (therapistId ?? defaultTherapistId),
+    ({ therapist }) => therapist.id === therapistId,
   );
-  const slot = route.params.slot ?? getDefaultSlot(today);
+  const slot = selectedSlot ?? params.slot ?? getDefaultSlot(today);
 
-  function updateSelection(selection) {
+  function selectTherapist(id) {
     setIsSheetOpen(false);
-    navigation.setParams({ ...selection, previousPatientId: null });
+    navigation.setParams({ selectedTherapistId: id });
   }
 
   if (!capacity) {
@@ -72,13 +83,15 @@ export function FillSlotScreen({ navigation, route }) {
         <CandidateList
           capacity={capacity}
           slot={slot}
-          excludedPatientId={previousPatientId}
+          excludedPatientId={getExcludedPatientId(params, therapistId, slot)}
           header={
             <SlotCard
               capacity={capacity}
               slot={slot}
               onPressTherapist={() => setIsSheetOpen(true)}
-              onChangeSlot={nextSlot => updateSelection({ slot: nextSlot })}
+              onChangeSlot={nextSlot =>
+                navigation.setParams({ selectedSlot: nextSlot })
+              }
             />
           }
         />
@@ -92,7 +105,7 @@ export function FillSlotScreen({ navigation, route }) {
             capacities={capacities}
             showLocation={locationId === ALL_LOCATIONS && locations.length > 1}
             value={capacity.therapist.id}
-            onChange={id => updateSelection({ therapistId: id })}
+            onChange={selectTherapist}
           />
         </Sheet>
       )}
