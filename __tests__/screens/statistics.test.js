@@ -32,6 +32,12 @@ async function openFirstQuarter(member) {
   return app;
 }
 
+function resumeAppAt(app, timestamp) {
+  act(() => app.device.appState.setStatus('background'));
+  setCurrentTime(timestamp);
+  act(() => app.device.appState.setStatus('active'));
+}
+
 test('each chart has a text alternative with its figures', async () => {
   const app = await openFirstQuarter((await seedHistory()).admin);
 
@@ -77,14 +83,13 @@ test('a preset with no placements shows no average', async () => {
 
 test('a preset includes the new day when the screen stays open overnight', async () => {
   const practice = await seedPracticeAtNoon();
-  await practice.addPatient({ addedAt: practice.getTimestamp(1, '07:30') });
+  await practice.addPatient({ addedAt: practice.getTimestamp(0, '07:30') });
   const app = await renderSignedInApp(practice.admin);
   await openStatistics(app);
+  resumeAppAt(app, practice.getTimestamp(-1, '18:00'));
   await app.findByLabelText('New entries: 0');
 
-  act(() => app.device.appState.setStatus('background'));
-  setCurrentTime(practice.getTimestamp(1, '08:00'));
-  act(() => app.device.appState.setStatus('active'));
+  resumeAppAt(app, practice.getTimestamp(0, '08:00'));
 
   expect(app.getByLabelText('New entries: 1')).toBeOnTheScreen();
 });

@@ -41,9 +41,8 @@ export function CandidateCard({
   });
 
   return (
-    <Card gap="sm" testID="candidate-card">
+    <Card testID="candidate-card">
       <ListRow
-        showChevron
         leading={<Avatar name={name} />}
         title={name}
         subtitle={joinDetails(

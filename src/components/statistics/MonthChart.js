@@ -11,7 +11,7 @@ import { Text } from '../ui';
 import { MonthBar } from './MonthBar';
 
 const MONTHS_PER_YEAR = 12;
-const NAMED_COLUMN_WIDTH = 38;
+const NAMED_COLUMN_WIDTH = 35;
 const INITIAL_COLUMN_WIDTH = 21;
 // A count of three digits is wider than INITIAL_COLUMN_WIDTH.
 const MAX_COUNT_WITH_INITIALS = 99;
