@@ -1,60 +1,21 @@
-import { summarizePrescriptions } from '@nextword/domain/prescriptions';
-import { searchPatients } from '@nextword/domain/search';
-import { useMemo } from 'react';
-import { selectPrescriptionsByPatientId } from '../store/documentSelectors';
-import { selectSortedPatients } from '../store/patientSelectors';
+import { useEffect } from 'react';
+import { selectListedPatients } from '../store/listSelectors';
+import { selectLocationPatients } from '../store/patientSelectors';
+import { prepareListKeys } from '../store/prepareListKeys';
 import { useCalendar, useSelector } from './useSync';
 
-export const DEFAULT_FILTER = {
-  tab: 'waiting',
-  query: '',
-  priorities: [],
-  prescriptionStatuses: [],
-};
+export { DEFAULT_FILTER } from '../store/listSelectors';
 
-/** Returns the patients that the waiting list shows. An empty list in `filter` matches everyone. */
-export function usePatientList(
-  locationId,
-  sortOrder,
-  { tab, query, priorities, prescriptionStatuses },
-) {
+/** Returns the patients that the waiting list shows. `filter` must keep its identity between renders. */
+export function usePatientList(locationId, sortOrder, filter) {
   const calendar = useCalendar();
-  const sortedPatients = useSelector(
-    selectSortedPatients,
-    locationId,
-    tab,
-    sortOrder,
-  );
-  const prescriptionsByPatientId = useSelector(selectPrescriptionsByPatientId);
+  const patients = useSelector(selectLocationPatients, locationId);
 
-  const filteredPatients = useMemo(() => {
-    let patients = sortedPatients;
-    if (priorities.length > 0) {
-      patients = patients.filter(patient =>
-        priorities.includes(patient.priority),
-      );
-    }
-    if (prescriptionStatuses.length > 0) {
-      patients = patients.filter(patient => {
-        const summary = summarizePrescriptions(
-          patient,
-          prescriptionsByPatientId.get(patient.id) ?? [],
-          calendar,
-        );
-        return prescriptionStatuses.includes(summary?.status);
-      });
-    }
-    return patients;
-  }, [
-    sortedPatients,
-    priorities,
-    prescriptionStatuses,
-    prescriptionsByPatientId,
-    calendar,
-  ]);
+  useEffect(() => {
+    const controller = new AbortController();
+    prepareListKeys(patients, calendar, controller.signal);
+    return () => controller.abort();
+  }, [patients, calendar]);
 
-  return useMemo(
-    () => searchPatients(filteredPatients, query),
-    [filteredPatients, query],
-  );
+  return useSelector(selectListedPatients, locationId, sortOrder, filter);
 }

@@ -1,17 +1,21 @@
 // Screens see cached documents with the queued mutations applied on top.
 import { createSelector } from 'reselect';
+import { shallow } from 'zustand/vanilla/shallow';
 import { applyMutations } from '../sync/mutations';
 
 function createDocumentMapSelector(collectionName) {
-  return createSelector(
-    [state => state.tables[collectionName], state => state.tables.mutations],
-    (documents, mutations) =>
-      applyMutations(
-        documents,
-        [...mutations.values()].filter(
-          mutation => mutation.collectionName === collectionName,
-        ),
+  // The result keeps its identity when only another collection's mutations change.
+  const selectMutations = createSelector(
+    [state => state.tables.mutations],
+    mutations =>
+      [...mutations.values()].filter(
+        mutation => mutation.collectionName === collectionName,
       ),
+    { memoizeOptions: { resultEqualityCheck: shallow } },
+  );
+  return createSelector(
+    [state => state.tables[collectionName], selectMutations],
+    applyMutations,
   );
 }
 

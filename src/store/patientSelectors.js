@@ -4,8 +4,8 @@ import {
 } from '@nextword/domain/prescriptions';
 import { getNextReminderAt } from '@nextword/domain/reminders';
 import {
+  createPatientSort,
   filterPatientsByTab,
-  sortPatients,
 } from '@nextword/domain/waitingList';
 import { createSelector } from 'reselect';
 import {
@@ -22,16 +22,30 @@ export const selectLocationPatients = createSelector(
   filterByLocation,
 );
 
+/** (state, locationId, sortOrder): each location has its own sort, which keeps its last result. */
+const selectPatientSort = createSelector(
+  [
+    state => selectCalendar(state),
+    (state, locationId) => locationId,
+    (state, locationId, sortOrder) => sortOrder,
+  ],
+  (calendar, locationId, sortOrder) => createPatientSort(sortOrder, calendar),
+);
+
+/** (state, locationId, sortOrder) */
+const selectSortedLocationPatients = createSelector(
+  [selectLocationPatients, selectPatientSort],
+  (patients, sortPatients) => sortPatients(patients),
+);
+
 /** (state, locationId, tab, sortOrder = 'priority') */
 export const selectSortedPatients = createSelector(
   [
-    (state, locationId) => selectLocationPatients(state, locationId),
+    (state, locationId, tab, sortOrder = 'priority') =>
+      selectSortedLocationPatients(state, locationId, sortOrder),
     (state, locationId, tab) => tab,
-    (state, locationId, tab, sortOrder = 'priority') => sortOrder,
-    state => selectCalendar(state),
   ],
-  (patients, tab, sortOrder, calendar) =>
-    sortPatients(filterPatientsByTab(patients, tab), sortOrder, calendar),
+  filterPatientsByTab,
 );
 
 /** Returns a waiting patient's position at their location, starting at 1. */

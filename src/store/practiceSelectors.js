@@ -1,7 +1,7 @@
 import { isAdmin } from '@nextword/domain/access';
 import { getCalendarDate } from '@nextword/domain/dates';
 import { sortByName } from '@nextword/domain/text';
-import { createSelector } from 'reselect';
+import { createSelector, lruMemoize } from 'reselect';
 
 export const selectMembersById = state => state.tables.members;
 export const selectMember = state => state.tables.members.get(state.memberId);
@@ -23,6 +23,8 @@ const selectToday = state => getCalendarDate(state.now, selectTimeZone(state));
 export const selectCalendar = createSelector(
   [selectToday, selectTimeZone, state => selectPractice(state).expiryWarnDays],
   (today, timeZone, expiryWarnDays) => ({ today, timeZone, expiryWarnDays }),
+  // The default cache would keep each day's calendar, and everything that is cached under it.
+  { memoize: lruMemoize },
 );
 
 export const selectActiveMembers = createSelector(

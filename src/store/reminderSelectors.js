@@ -1,6 +1,7 @@
 // Reminders span all of the member's locations, so that the location switcher hides none.
 import {
   filterTeamReminders,
+  hasOpenReminder,
   isReminderDue,
   listOpenReminders,
 } from '@nextword/domain/reminders';
@@ -14,10 +15,14 @@ import { selectCalendar } from './practiceSelectors';
 
 const selectMemberId = state => state.memberId;
 
+export const selectContactsWithOpenReminder = createSelector(
+  [selectContactsById],
+  contactsById => [...contactsById.values()].filter(hasOpenReminder),
+);
+
 const selectOpenReminders = createSelector(
-  [selectContactsById, selectPatientsById],
-  (contactsById, patientsById) =>
-    listOpenReminders([...contactsById.values()], patientsById),
+  [selectContactsWithOpenReminder, selectPatientsById],
+  listOpenReminders,
 );
 
 export const selectOwnReminders = createSelector(

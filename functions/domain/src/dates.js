@@ -1,5 +1,6 @@
 // A timestamp is a number of epoch milliseconds. A calendar date is a YYYY-MM-DD string.
 import moment from 'moment-timezone';
+import { memoizeByValue } from './memoize.js';
 
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -15,15 +16,17 @@ export function isCalendarDate(value) {
   return moment.utc(value, CALENDAR_DATE_FORMAT, true).isValid();
 }
 
+const getZone = memoizeByValue(timeZone => moment.tz.zone(timeZone));
+
 /** Returns the number of days from 1970-01-01 to the date of `timestamp` in `timeZone`. */
 export function getEpochDay(timestamp, timeZone) {
-  const offsetMs = moment.tz.zone(timeZone).utcOffset(timestamp) * MINUTE_MS;
+  const offsetMs = getZone(timeZone).utcOffset(timestamp) * MINUTE_MS;
   return Math.floor((timestamp - offsetMs) / DAY_MS);
 }
 
-export function parseEpochDay(calendarDate) {
-  return Date.parse(calendarDate) / DAY_MS;
-}
+export const parseEpochDay = memoizeByValue(
+  calendarDate => Date.parse(calendarDate) / DAY_MS,
+);
 
 function formatEpochDay(epochDay) {
   return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);

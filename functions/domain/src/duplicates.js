@@ -1,3 +1,4 @@
+import { memoizeByObject } from './memoize.js';
 import { transliterateText } from './text.js';
 
 function normalizeName(name) {
@@ -13,6 +14,9 @@ export function getDuplicateKey({ lastName, firstName, birthDate }) {
   ].join('|');
 }
 
+// In a list with no birth dates, each keystroke in the form compares every patient's key.
+const getCachedDuplicateKey = memoizeByObject(getDuplicateKey);
+
 /** Returns another patient with the name and birth date of `candidate`, or undefined. */
 export function findDuplicatePatient(patients, candidate) {
   const candidateKey = getDuplicateKey(candidate);
@@ -20,6 +24,6 @@ export function findDuplicatePatient(patients, candidate) {
     patient =>
       patient.id !== candidate.id &&
       patient.birthDate === candidate.birthDate &&
-      getDuplicateKey(patient) === candidateKey,
+      getCachedDuplicateKey(patient) === candidateKey,
   );
 }

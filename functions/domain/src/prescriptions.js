@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy.js';
-import minBy from 'lodash/minBy.js';
 import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import { countDaysBetween } from './dates.js';
@@ -24,22 +23,42 @@ export function getPrescriptionStatus(prescription, { today, expiryWarnDays }) {
   return remainingDays <= expiryWarnDays ? 'expiring' : 'valid';
 }
 
-/**
- * Returns `{ status, remainingDays }` of the patient's worst open prescription, or null when there
- * is none or the patient is archived.
- */
-export function summarizePrescriptions(patient, prescriptions, calendar) {
-  const earliest = minBy(
-    prescriptions.filter(isPrescriptionOpen),
-    'validUntil',
+function chooseWorsePrescription(worst, prescription) {
+  const isWorse =
+    isPrescriptionOpen(prescription) &&
+    (!worst || prescription.validUntil < worst.validUntil);
+  return isWorse ? prescription : worst;
+}
+
+/** Returns the open prescription that expires first, or null. An archived patient has none. */
+function findWorstPrescription(patient, prescriptions) {
+  return isArchived(patient)
+    ? null
+    : prescriptions.reduce(chooseWorsePrescription, null);
+}
+
+/** Returns the status of the patient's worst open prescription, or null. */
+export function getWorstPrescriptionStatus(
+  patient,
+  prescriptionsByPatientId,
+  calendar,
+) {
+  const worst = findWorstPrescription(
+    patient,
+    prescriptionsByPatientId.get(patient.id) ?? [],
   );
-  if (!earliest || isArchived(patient)) {
-    return null;
-  }
-  return {
-    status: getPrescriptionStatus(earliest, calendar),
-    remainingDays: countDaysBetween(calendar.today, earliest.validUntil),
-  };
+  return worst && getPrescriptionStatus(worst, calendar);
+}
+
+/** Returns `{ status, remainingDays }` of the patient's worst open prescription, or null. */
+export function summarizePrescriptions(patient, prescriptions, calendar) {
+  const worst = findWorstPrescription(patient, prescriptions);
+  return (
+    worst && {
+      status: getPrescriptionStatus(worst, calendar),
+      remainingDays: countDaysBetween(calendar.today, worst.validUntil),
+    }
+  );
 }
 
 export function isPrescriptionUsable(prescription, today) {
@@ -67,10 +86,13 @@ export function countPatientsByPrescriptionStatus(
 ) {
   const counts = { valid: 0, expiring: 0, expired: 0 };
   for (const patient of patients) {
-    const prescriptions = prescriptionsByPatientId.get(patient.id) ?? [];
-    const summary = summarizePrescriptions(patient, prescriptions, calendar);
-    if (summary) {
-      counts[summary.status] += 1;
+    const status = getWorstPrescriptionStatus(
+      patient,
+      prescriptionsByPatientId,
+      calendar,
+    );
+    if (status) {
+      counts[status] += 1;
     }
   }
   return counts;

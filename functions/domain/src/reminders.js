@@ -1,5 +1,4 @@
 import minBy from 'lodash/minBy.js';
-import sortBy from 'lodash/sortBy.js';
 import moment from 'moment-timezone';
 import {
   addDays,
@@ -47,13 +46,17 @@ export function isReminderDue(reminderAt, calendar) {
   return getReminderGroup(reminderAt, calendar) !== 'upcoming';
 }
 
+function compareReminders({ contact: left }, { contact: right }) {
+  return left.reminderAt - right.reminderAt || (left.id < right.id ? -1 : 1);
+}
+
 /** Returns `{ contact, patient }` for each open reminder of a patient who is not archived, earliest first. */
 export function listOpenReminders(contacts, patientsById) {
   const reminders = contacts
     .filter(hasOpenReminder)
     .map(contact => ({ contact, patient: patientsById.get(contact.patientId) }))
     .filter(({ patient }) => patient && !isArchived(patient));
-  return sortBy(reminders, ['contact.reminderAt', 'contact.id']);
+  return reminders.sort(compareReminders);
 }
 
 /** Returns the due reminders of members other than `memberId` that no later contact follows. */

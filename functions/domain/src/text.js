@@ -52,14 +52,6 @@ export function getFullName({ firstName, lastName }) {
   return `${firstName} ${lastName}`;
 }
 
-/** Orders strings by code unit. Hermes runs localeCompare too slowly for long lists. */
-export function compareStrings(left, right) {
-  if (left === right) {
-    return 0;
-  }
-  return left < right ? -1 : 1;
-}
-
 export function sortByName(documents) {
   return sortBy(documents, document => foldText(document.name));
 }

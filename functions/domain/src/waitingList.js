@@ -1,7 +1,10 @@
+import mapValues from 'lodash/mapValues.js';
 import { PRIORITIES } from './constants.js';
 import { getEpochDay, parseEpochDay } from './dates.js';
+import { createIncrementalSort } from './incrementalSort.js';
+import { memoizeByObject } from './memoize.js';
 import { isArchived } from './patientStates.js';
-import { compareStrings, foldText } from './text.js';
+import { foldText } from './text.js';
 
 export const LIST_TABS = ['all', 'waiting', 'place_found', 'in_treatment'];
 export const SORT_ORDERS = ['priority', 'longest_wait', 'newest', 'name'];
@@ -22,39 +25,51 @@ export function filterPatientsByTab(patients, tab) {
   );
 }
 
-function compareByAddedAt(left, right) {
-  return (
-    left.patient.addedAt - right.patient.addedAt ||
-    compareStrings(left.patient.id, right.patient.id)
-  );
-}
+// Added to a positive or negative number, these give a fixed digit count, so that it sorts as text.
+const DAY_COUNT_OFFSET = 5e6;
+const TIMESTAMP_OFFSET = 5e14;
 
-function compareByLongestWait(left, right) {
-  return right.waitingDays - left.waitingDays || compareByAddedAt(left, right);
-}
-
-const COMPARATORS = {
-  priority: (left, right) =>
-    left.priorityRank - right.priorityRank || compareByLongestWait(left, right),
-  longest_wait: compareByLongestWait,
-  newest: (left, right) => compareByAddedAt(right, left),
-  name: (left, right) =>
-    compareStrings(left.nameKey, right.nameKey) ||
-    compareByAddedAt(left, right),
+// Patients with equal values follow in the order of addedAt, then of id.
+const SORT_VALUE_GETTERS = {
+  priority: (patient, calendar) => [
+    PRIORITIES.indexOf(patient.priority),
+    DAY_COUNT_OFFSET - calculateWaitingDays(patient, calendar),
+  ],
+  longest_wait: (patient, calendar) => [
+    DAY_COUNT_OFFSET - calculateWaitingDays(patient, calendar),
+  ],
+  newest: () => [],
+  name: patient => [foldText(patient.lastName), foldText(patient.firstName)],
 };
 
+/** Returns a cached `getSortKey(patient)` for each of SORT_ORDERS. */
+export const getSortKeyGetters = memoizeByObject(calendar =>
+  mapValues(SORT_VALUE_GETTERS, getValues =>
+    memoizeByObject(patient =>
+      [
+        ...getValues(patient, calendar),
+        TIMESTAMP_OFFSET + patient.addedAt,
+        patient.id,
+      ].join('\t'),
+    ),
+  ),
+);
+
 /**
+ * Returns a function that sorts patients, and is fast when few have changed since its last call.
+ *
  * @param {string} sortOrder One of SORT_ORDERS.
  * @param {object} calendar `today` and `timeZone`.
  */
+export function createPatientSort(sortOrder, calendar) {
+  const sortAscending = createIncrementalSort(
+    getSortKeyGetters(calendar)[sortOrder],
+  );
+  return sortOrder === 'newest'
+    ? patients => [...sortAscending(patients)].reverse()
+    : sortAscending;
+}
+
 export function sortPatients(patients, sortOrder, calendar) {
-  return patients
-    .map(patient => ({
-      patient,
-      priorityRank: PRIORITIES.indexOf(patient.priority),
-      waitingDays: calculateWaitingDays(patient, calendar),
-      nameKey: foldText(`${patient.lastName}\t${patient.firstName}`),
-    }))
-    .sort(COMPARATORS[sortOrder])
-    .map(sortEntry => sortEntry.patient);
+  return createPatientSort(sortOrder, calendar)(patients);
 }
