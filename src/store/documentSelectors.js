@@ -40,14 +40,14 @@ const NO_DOCUMENTS = [];
 
 function groupByPatientId(documents) {
   const groups = new Map();
-  for (const document of documents.values()) {
+  documents.forEach(document => {
     const group = groups.get(document.patientId);
     if (group) {
       group.push(document);
     } else {
       groups.set(document.patientId, [document]);
     }
-  }
+  });
   return groups;
 }
 
