@@ -1,6 +1,6 @@
 // Screens see cached documents with the queued mutations applied on top.
+import isEqual from 'lodash/isEqual';
 import { createSelector } from 'reselect';
-import { shallow } from 'zustand/vanilla/shallow';
 import { applyMutations } from '../sync/mutations';
 
 function createDocumentMapSelector(collectionName) {
@@ -11,7 +11,7 @@ function createDocumentMapSelector(collectionName) {
       [...mutations.values()].filter(
         mutation => mutation.collectionName === collectionName,
       ),
-    { memoizeOptions: { resultEqualityCheck: shallow } },
+    { memoizeOptions: { resultEqualityCheck: isEqual } },
   );
   return createSelector(
     [state => state.tables[collectionName], selectMutations],

@@ -85,7 +85,7 @@ export function countPatientsByPrescriptionStatus(
   calendar,
 ) {
   const counts = { valid: 0, expiring: 0, expired: 0 };
-  for (const patient of patients) {
+  patients.forEach(patient => {
     const status = getWorstPrescriptionStatus(
       patient,
       prescriptionsByPatientId,
@@ -94,7 +94,7 @@ export function countPatientsByPrescriptionStatus(
     if (status) {
       counts[status] += 1;
     }
-  }
+  });
   return counts;
 }
 
