@@ -4,15 +4,6 @@ import { openPatient } from '../support/patientActions';
 import { renderSignedInApp } from '../support/renderApp';
 import { seedPractice } from '../support/seedPractice';
 
-// Without a common parent, the library's queries search only the first instance.
-jest.mock('@testing-library/react-native', () => {
-  const library = jest.requireActual('@testing-library/react-native');
-  const { View } = require('react-native');
-  return Object.create(library, {
-    render: { value: element => library.render(element, { wrapper: View }) },
-  });
-});
-
 test('acceptance 12: a priority that was changed offline shows on a second device', async () => {
   const practice = await seedPractice();
   await practice.addPatient({ firstName: 'Anton', lastName: 'Adler' });

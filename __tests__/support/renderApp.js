@@ -28,7 +28,7 @@ function mountApp(phone) {
       <App api={api} device={device} />
     </View>,
   );
-  renderRoot(<>{[...appElements.values()]}</>);
+  renderRoot(<View>{[...appElements.values()]}</View>);
 
   const disposeApi = once(api.dispose);
   registerCleanup(() => {
@@ -38,7 +38,7 @@ function mountApp(phone) {
 
   function quit() {
     appElements.delete(id);
-    screen.rerender(<>{[...appElements.values()]}</>);
+    screen.rerender(<View>{[...appElements.values()]}</View>);
     return disposeApi();
   }
 
