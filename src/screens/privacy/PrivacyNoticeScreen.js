@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ContentArea, StackLayout } from '../../components/layout';
-import { DeleteAccountRow } from '../../components/privacy/DeleteAccountRow';
 import {
   Card,
   Column,
   IconTile,
-  ListCard,
   Row,
   SectionTitle,
   Text,
 } from '../../components/ui';
-import { useSessionState } from '../../hooks/useSession';
 
 const SECTION_ICONS = {
   controller: 'domain',
@@ -23,12 +20,8 @@ const SECTION_ICONS = {
   rights: 'scale-balance',
 };
 
-// These accounts cannot open Settings, where a member deletes theirs.
-const STATUSES_WITHOUT_MEMBERSHIP = ['noPractice', 'disabled'];
-
 export function PrivacyNoticeScreen() {
   const { t } = useTranslation();
-  const status = useSessionState(state => state.status);
 
   return (
     <StackLayout title={t('titles.privacyNotice')}>
@@ -44,11 +37,6 @@ export function PrivacyNoticeScreen() {
             <Text selectable>{t(`privacyNotice.${sectionName}.text`)}</Text>
           </Card>
         ))}
-        {STATUSES_WITHOUT_MEMBERSHIP.includes(status) && (
-          <ListCard>
-            <DeleteAccountRow />
-          </ListCard>
-        )}
       </ContentArea>
     </StackLayout>
   );
