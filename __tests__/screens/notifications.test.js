@@ -1,5 +1,6 @@
 import { DAY_MS } from '@nextword/domain/dates';
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
+import { db } from '../../dev/services/adminSdk';
 import {
   getNotificationState,
   waitForNotification,
@@ -71,6 +72,16 @@ test('after a denial, the banner on Reminders leads to the system settings', asy
   await waitForTrigger(app);
 });
 
+test('Reminders warns that alerts can be late while exact alarms are denied', async () => {
+  await addReminder();
+  const app = await renderSignedInApp(practice.admin);
+  app.device.notifications.store.setState({ isExactAlarmDenied: true });
+
+  await app.press(/^Reminders/, 'tab');
+
+  expect(await app.findByText(/Reminders can be late/)).toBeOnTheScreen();
+});
+
 test('before any request, the banner shows the permission dialog', async () => {
   const app = await renderSignedInApp(practice.admin);
   await openSettings(app);
@@ -95,6 +106,22 @@ test('an urgent patient added while the app was closed is displayed at launch, a
 
   expect(notification.title).toBe('An urgent patient was added');
   await app.findByRole('heading', { name: 'Karl Müller' });
+});
+
+test('a waiting message is displayed after a sign-out on another phone cleared the token', async () => {
+  await addReminder();
+  const firstLaunch = await renderSignedInApp(practice.admin);
+  await waitForPushToken(practice.admin);
+  await firstLaunch.quit();
+  await practice.addPatient({ priority: 'urgent' });
+  await runNotificationJob(practice);
+  await db.doc(`members/${practice.admin.id}`).update({ pushToken: null });
+
+  const app = renderApp(firstLaunch.phone);
+
+  expect(await waitForNotification(app)).toMatchObject({
+    title: 'An urgent patient was added',
+  });
 });
 
 test('a press on a reminder opens its patient from a cold start, offline', async () => {

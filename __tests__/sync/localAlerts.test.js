@@ -65,7 +65,12 @@ beforeEach(async () => {
     draft.put('members', MEMBER);
     draft.put('patients', PATIENT);
   });
-  sync = { store, updateLocalData: update };
+  sync = {
+    store,
+    updateLocalData: update,
+    setPreference: (id, value) =>
+      update(draft => draft.put('preferences', { id, value })),
+  };
   notifications = device.notifications;
   await notifications.requestPermission();
   restartReconciler();
@@ -201,12 +206,33 @@ test('a message waits until its record has synced', async () => {
 });
 
 test('an expired message is not displayed', async () => {
+  await runReconciler();
   setTime(MESSAGE.expiresAt);
   await storeDocuments('contacts', CONTACT);
 
   await runReconciler([MESSAGE]);
 
   expect(getSystemState().displayLog).toEqual([]);
+});
+
+test('a message that was sent before the sign-in is not displayed', async () => {
+  setTime(DUE_AT + HOUR_MS);
+  await storeDocuments('contacts', CONTACT);
+
+  await runReconciler([MESSAGE]);
+
+  expect(getSystemState().displayLog).toEqual([]);
+});
+
+test('a message that was sent between two launches is displayed', async () => {
+  await runReconciler();
+  setTime(DUE_AT + DAY_MS);
+  restartReconciler();
+  await storeDocuments('contacts', CONTACT);
+
+  await runReconciler([MESSAGE]);
+
+  expect(getSystemState().displayLog).toHaveLength(1);
 });
 
 test('the alert of a prescription follows the warning window, across the clock change', async () => {

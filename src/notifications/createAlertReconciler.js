@@ -1,8 +1,29 @@
-import { buildNotification } from '@nextword/domain/notificationEvents';
+import { MINUTE_MS } from '@nextword/domain/dates';
+import {
+  buildNotification,
+  MESSAGE_LIFETIME_MS,
+} from '@nextword/domain/notificationEvents';
 import isEqual from 'lodash/isEqual';
-import { selectMember } from '../store/practiceSelectors';
+import { selectMember, selectPreference } from '../store/practiceSelectors';
 import { selectEventsById } from './eventSelectors';
 import { planAlerts } from './planAlerts';
+
+// The time of the first run after a sign-in.
+const ENABLED_AT_PREFERENCE_ID = 'alertsEnabledAt';
+const CLOCK_SKEW_TOLERANCE_MS = MINUTE_MS;
+
+/** Omits messages from before `enabledAt`: they were for an earlier sign-in or another phone. */
+function getCurrentMessageIds(messages, { enabledAt, now }) {
+  const minExpiresAt = Math.max(
+    now,
+    enabledAt - CLOCK_SKEW_TOLERANCE_MS + MESSAGE_LIFETIME_MS,
+  );
+  return new Set(
+    messages
+      .filter(({ expiresAt }) => expiresAt > minExpiresAt)
+      .map(({ id }) => id),
+  );
+}
 
 /** Makes the system's notifications match the store and the server's messages. */
 export function createAlertReconciler({ sync, notifications }) {
@@ -31,13 +52,13 @@ export function createAlertReconciler({ sync, notifications }) {
     const state = sync.store.getState();
     const { isExactAlarmDenied } = notifications.store.getState();
     const now = Date.now();
+    const storedEnabledAt = selectPreference(state, ENABLED_AT_PREFERENCE_ID);
+    const enabledAt = storedEnabledAt ?? now;
     const events = selectEventsById(state);
     const plan = planAlerts({
       events,
       records: state.tables.alerts,
-      messageIds: new Set(
-        messages.filter(({ expiresAt }) => expiresAt > now).map(({ id }) => id),
-      ),
+      messageIds: getCurrentMessageIds(messages, { enabledAt, now }),
       triggerIds,
       now,
     });
@@ -62,6 +83,9 @@ export function createAlertReconciler({ sync, notifications }) {
     ]);
     await storePlan(plan, changedTriggers, now);
     previousTriggers = triggers;
+    if (storedEnabledAt === undefined) {
+      await sync.setPreference(ENABLED_AT_PREFERENCE_ID, enabledAt);
+    }
   }
 
   /** Runs after the previous call, unless `signal` has aborted. The next call repairs a failure. */

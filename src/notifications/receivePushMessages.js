@@ -1,7 +1,7 @@
 const RETRY_DELAY_MS = 30000;
 
 /**
- * Passes the messages for `pushToken` to `onMessages`. If `pushToken` is null, it registers one
+ * Passes the messages for `memberId` to `onMessages`. If `pushToken` is null, it registers one
  * instead, which then arrives with the member document. Returns a function that stops it.
  */
 export function receivePushMessages(
@@ -23,11 +23,10 @@ export function receivePushMessages(
       api.callFunction('registerPushToken').catch(scheduleRetry);
       return;
     }
-    // Sign-out clears the token, so the next sign-in does not receive the old messages again.
+    // No filter on the token: a sign-out on another phone clears it while messages still wait.
     const filters = [
       ['practiceId', '==', practiceId],
       ['memberId', '==', memberId],
-      ['token', '==', pushToken],
     ];
     stopListening = api.listenToQuery(
       { collectionName: 'pushMessages', filters },

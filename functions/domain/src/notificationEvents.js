@@ -4,7 +4,7 @@ import { hasLocationAccess, isAdmin } from './access.js';
 import { addDays, DAY_MS } from './dates.js';
 import { buildNotificationText } from './notificationTexts.js';
 import { isArchived } from './patientStates.js';
-import { hasUsablePrescription } from './prescriptions.js';
+import { isPrescriptionUsable } from './prescriptions.js';
 import { buildReminderAt, hasOpenReminder } from './reminders.js';
 
 const EXPIRY_NOTIFICATION_TIME = '08:00';
@@ -42,7 +42,7 @@ function buildReminderEvent(contact) {
 }
 
 function buildPrescriptionEvent(prescription, calendar) {
-  if (!hasUsablePrescription([prescription], calendar.today)) {
+  if (!isPrescriptionUsable(prescription, calendar.today)) {
     return null;
   }
   const { id, patientId, validUntil } = prescription;

@@ -8,6 +8,7 @@ import {
   selectTeamReminders,
 } from '../../store/reminderSelectors';
 import { ContentList } from '../layout';
+import { ExactAlarmBanner } from '../notifications/ExactAlarmBanner';
 import { PermissionBanner } from '../notifications/PermissionBanner';
 import { SegmentedControl } from '../ui';
 import { NoRemindersMessage } from './NoRemindersMessage';
@@ -65,6 +66,7 @@ export function ReminderList({ view, onChangeView, ...cardHandlers }) {
       header={
         <>
           <PermissionBanner />
+          <ExactAlarmBanner />
           <SegmentedControl
             label={t('titles.reminders')}
             options={Object.keys(VIEW_SELECTORS).map(value => ({

@@ -1,21 +1,15 @@
 import { EVENT_KINDS } from '@nextword/domain/notificationEvents';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useDevice } from '../../hooks/useServices';
 import { useSelector } from '../../hooks/useSync';
 import { selectIsAdmin } from '../../store/practiceSelectors';
+import { ExactAlarmBanner } from '../notifications/ExactAlarmBanner';
 import { PermissionBanner } from '../notifications/PermissionBanner';
-import { Banner, GroupLabel, ListCard } from '../ui';
+import { GroupLabel, ListCard } from '../ui';
 import { NotificationSwitch } from './NotificationSwitch';
 
 export function NotificationSettings() {
   const { t } = useTranslation();
-  const { notifications } = useDevice();
   const isAdmin = useSelector(selectIsAdmin);
-  const canAlertsBeLate = useStore(
-    notifications.store,
-    state => state.isPermissionGranted && state.isExactAlarmDenied,
-  );
   const kinds = EVENT_KINDS.filter(
     kind => isAdmin || kind !== 'urgentPatientAdded',
   );
@@ -24,16 +18,7 @@ export function NotificationSettings() {
     <>
       <GroupLabel>{t('settings.notifications')}</GroupLabel>
       <PermissionBanner />
-      {canAlertsBeLate && (
-        <Banner
-          icon="alarm"
-          message={t('notifications.exactAlarmsOff')}
-          action={{
-            label: t('notifications.allow'),
-            onPress: notifications.openExactAlarmSettings,
-          }}
-        />
-      )}
+      <ExactAlarmBanner />
       <ListCard>
         {kinds.map(kind => (
           <NotificationSwitch key={kind} kind={kind} />
