@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { renderPatientDetail } from '../support/renderPatientDetail';
 import { seedPracticeAtNoon } from '../support/seedPracticeAtNoon';
+import { setCurrentTime } from '../support/setCurrentTime';
 
 let practice;
 let patient;
@@ -23,6 +24,17 @@ async function pickReminder(app, date, time) {
   await app.press('Done');
   await app.fill('HH:mm', time);
   await app.press('Done');
+}
+
+function addContacts(...dayOffsets) {
+  return Promise.all(
+    dayOffsets.map(dayOffset =>
+      practice.addContact(patient, {
+        at: practice.getTimestamp(dayOffset, '10:00'),
+        note: `Day ${dayOffset}`,
+      }),
+    ),
+  );
 }
 
 async function saveContact(app) {
@@ -95,6 +107,17 @@ test('the pickers set a reminder in the practice’s time zone', async () => {
   ]);
 });
 
+test('for today, the time picker starts at the current time', async () => {
+  const app = await openContactSheet();
+  await app.press('Pick date and time', 'radio');
+  await app.fill('YYYY-MM-DD', practice.getDate(0));
+  setCurrentTime(practice.getTimestamp(0, '12:20'));
+
+  await app.press('Done');
+
+  expect(await app.findByLabelText('HH:mm')).toHaveDisplayValue('12:20');
+});
+
 test('a reminder in the past shows an error', async () => {
   const app = await openContactSheet();
 
@@ -126,6 +149,19 @@ test('the author corrects an entry', async () => {
   expect(await practice.readCollection('contacts')).toMatchObject([
     { outcome: 'declined' },
   ]);
+});
+
+test('a correction keeps its text when a new contact pushes its entry out of the list', async () => {
+  await addContacts(-3, -2, -1);
+  const app = await renderPatientDetail(practice.admin, patient);
+  await app.press('Day -3');
+  await app.press('Edit');
+  await app.fill('Note (optional)', 'Prefers mornings');
+
+  await addContacts(0);
+  await app.findByText('Day 0', { includeHiddenElements: true });
+
+  expect(app.getByDisplayValue('Prefers mornings')).toBeOnTheScreen();
 });
 
 test('the author deletes an entry', async () => {
@@ -162,12 +198,7 @@ test('a colleague’s entry has no menu', async () => {
 });
 
 test('entries after the newest three appear on request', async () => {
-  for (const dayOffset of [-4, -3, -2, -1]) {
-    await practice.addContact(patient, {
-      at: practice.getTimestamp(dayOffset, '10:00'),
-      note: `Day ${dayOffset}`,
-    });
-  }
+  await addContacts(-4, -3, -2, -1);
   const app = await renderPatientDetail(practice.admin, patient);
   expect(app.queryByText('Day -4')).toBeNull();
 

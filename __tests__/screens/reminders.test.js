@@ -129,6 +129,22 @@ test('Snooze moves an overdue reminder to tomorrow at the same time', async () =
   });
 });
 
+test('a double tap on Snooze is one change, which Undo reverts', async () => {
+  await addReminder(0);
+  const app = await openReminders();
+  await app.findByTestId('reminder-card');
+  setCurrentTime(Date.now());
+  await app.press('Snooze 1 day');
+  await app.findByText(/Reminder moved/);
+
+  await app.press('Snooze 1 day');
+  await app.press('Undo');
+
+  expect(
+    await app.findByRole('tab', { name: 'Reminders, 1 due' }),
+  ).toBeOnTheScreen();
+});
+
 test('a reminder snoozed offline is marked as unsent', async () => {
   await addReminder(0);
   const app = await openReminders();

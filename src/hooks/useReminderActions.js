@@ -12,16 +12,13 @@ export function useReminderActions() {
   const calendar = useCalendar();
   const { formatDateTime } = useDateFormatter();
   const updateContact = useUndoableUpdate('contacts');
-  const lastTapRef = useRef({ contactId: null, at: 0 });
+  const lastTapAtRef = useRef(0);
 
-  // The next card moves under the finger, so a double tap would also change that reminder.
+  // A double tap would snooze twice, or change the next card, which moves under the finger.
   function updateReminder(contact, fields, message) {
-    const { contactId, at } = lastTapRef.current;
-    if (
-      contactId === contact.id ||
-      Math.abs(Date.now() - at) > DOUBLE_TAP_INTERVAL_MS
-    ) {
-      lastTapRef.current = { contactId: contact.id, at: Date.now() };
+    const now = Date.now();
+    if (Math.abs(now - lastTapAtRef.current) > DOUBLE_TAP_INTERVAL_MS) {
+      lastTapAtRef.current = now;
       updateContact(contact, fields, message);
     }
   }

@@ -11,12 +11,11 @@ import { joinDetails } from '../../utils/joinDetails';
 import { DeleteRecordDialog } from '../patients/DeleteRecordDialog';
 import { PatientRecordRow } from '../patients/PatientRecordRow';
 import { ActionSheet, IconTile } from '../ui';
-import { ContactSheet } from './ContactSheet';
 import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 import { ReminderBadge } from './ReminderBadge';
 
 /** A contact's row. Only its author gets the menu. */
-export function ContactEntry({ patient, contact }) {
+export function ContactEntry({ patient, contact, onEdit }) {
   const { t } = useTranslation();
   const { formatDateTime, formatTimestampDate } = useDateFormatter();
   const getMemberName = useMemberNames();
@@ -36,7 +35,7 @@ export function ContactEntry({ patient, contact }) {
     {
       icon: 'pencil-outline',
       label: t('common.edit'),
-      onPress: () => setOverlayName('edit'),
+      onPress: onEdit,
     },
     hasReminder && {
       icon: 'check',
@@ -70,13 +69,6 @@ export function ContactEntry({ patient, contact }) {
           title={title}
           subtitle={subtitle}
           actions={actions}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlayName === 'edit' && (
-        <ContactSheet
-          patient={patient}
-          contact={contact}
           onClose={closeOverlay}
         />
       )}

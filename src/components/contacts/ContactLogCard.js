@@ -1,10 +1,11 @@
 import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from '../../hooks/useSync';
+import { useDocument, useSelector } from '../../hooks/useSync';
 import { selectPatientContacts } from '../../store/documentSelectors';
 import { Card, DividedList, LinkButton, Text } from '../ui';
 import { ContactEntry } from './ContactEntry';
+import { ContactSheet } from './ContactSheet';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
@@ -15,6 +16,9 @@ export function ContactLogCard({ patient }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const visibleContacts = orderBy(contacts, 'at', 'desc').slice(0, rowCount);
   const nextPageSize = Math.min(contacts.length - rowCount, PAGE_SIZE);
+  // The sheet is outside its row, because a colleague's new contact can unmount the last row.
+  const [editedContactId, setEditedContactId] = useState(null);
+  const editedContact = useDocument('contacts', editedContactId);
 
   return (
     <Card title={t('contactLog.title')}>
@@ -27,6 +31,7 @@ export function ContactLogCard({ patient }) {
               key={contact.id}
               patient={patient}
               contact={contact}
+              onEdit={() => setEditedContactId(contact.id)}
             />
           ))}
           {nextPageSize > 0 && (
@@ -36,6 +41,13 @@ export function ContactLogCard({ patient }) {
             />
           )}
         </DividedList>
+      )}
+      {editedContact && (
+        <ContactSheet
+          patient={patient}
+          contact={editedContact}
+          onClose={() => setEditedContactId(null)}
+        />
       )}
     </Card>
   );

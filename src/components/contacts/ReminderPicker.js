@@ -5,6 +5,7 @@ import {
   REMINDER_PRESETS,
   splitReminderAt,
 } from '@nextword/domain/reminders';
+import max from 'lodash/max';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -32,8 +33,10 @@ export function ReminderPicker({ value, onChange }) {
   );
   const dateText = formatWithPattern(parts.date, 'reminderPicker.datePattern');
 
-  function changePart(partName, partValue) {
-    onChange(buildReminderAt({ ...parts, [partName]: partValue }, timeZone));
+  function changeDate(date) {
+    const currentTime = splitReminderAt(Date.now(), timeZone).time;
+    const time = date === today ? max([parts.time, currentTime]) : parts.time;
+    onChange(buildReminderAt({ date, time }, timeZone));
   }
 
   function selectChoice(choice) {
@@ -42,12 +45,16 @@ export function ReminderPicker({ value, onChange }) {
     } else if (choice === 'custom') {
       setPickerModes(['date', 'time']);
     } else {
-      changePart('date', getPresetDate(choice, today));
+      changeDate(getPresetDate(choice, today));
     }
   }
 
   function confirmPicker(pickedValue) {
-    changePart(pickerMode, pickedValue);
+    if (pickerMode === 'date') {
+      changeDate(pickedValue);
+    } else {
+      onChange(buildReminderAt({ ...parts, time: pickedValue }, timeZone));
+    }
     setPickerModes(nextPickerModes);
   }
 
