@@ -63,6 +63,17 @@ test('invalid entries show their errors and store nothing', async () => {
   expect(await practice.readCollection('prescriptions')).toEqual([]);
 });
 
+test('correcting the issue date removes the error of the latest start date', async () => {
+  const app = await openForm();
+  await app.fill('Latest start date', practice.getDate(-1));
+  await app.press('Save prescription');
+  await app.findByText(/before the issue date/);
+
+  await app.fill('Issue date', practice.getDate(-10));
+
+  await app.waitForTextRemoval(/before the issue date/);
+});
+
 test('a doctor from another patient’s prescription is suggested', async () => {
   const otherPatient = await practice.addPatient({ firstName: 'Karl' });
   await practice.addPrescription(otherPatient, { doctor: 'Dr. Öztürk' });

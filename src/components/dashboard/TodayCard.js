@@ -37,6 +37,7 @@ export function TodayCard({ locationId }) {
         icon={icon}
         iconColor={tone}
         label={t(`today.${status}`, { count: statusCounts[status] })}
+        accessibilityHint={t('prescriptions.title')}
         onPress={() =>
           navigation.navigate('WaitingList', {
             tab: 'all',

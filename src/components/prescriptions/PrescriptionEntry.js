@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { usePrescriptionText } from '../../hooks/usePrescriptionText';
 import { DeleteRecordDialog } from '../patients/DeleteRecordDialog';
 import { PrescriptionMenu } from './PrescriptionMenu';
 import { PrescriptionRow } from './PrescriptionRow';
@@ -8,7 +8,7 @@ import { PrescriptionRow } from './PrescriptionRow';
 /** A prescription's row with its menu. */
 export function PrescriptionEntry({ prescription }) {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
+  const { title } = usePrescriptionText(prescription);
   const [overlayName, setOverlayName] = useState(null);
   const closeOverlay = () => setOverlayName(null);
   return (
@@ -30,10 +30,8 @@ export function PrescriptionEntry({ prescription }) {
           document={prescription}
           functionName="deletePrescription"
           input={{ prescriptionId: prescription.id }}
-          title={t('prescriptions.deleteTitle', {
-            date: formatDate(prescription.issueDate),
-          })}
-          message={t('prescriptions.deleteMessage')}
+          title={t('prescriptions.deleteTitle')}
+          message={t('prescriptions.deleteMessage', { title })}
           successMessage={t('prescriptions.deleted')}
           onClose={closeOverlay}
         />

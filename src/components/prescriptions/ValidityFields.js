@@ -30,6 +30,14 @@ export function ValidityFields({ form }) {
     }
   }
 
+  function updateValidUntil() {
+    applyPreset(selectedPreset);
+    // The error of validUntil depends on issueDate, and the form revalidates only the changed field.
+    if (form.getFieldState('validUntil').invalid) {
+      form.trigger('validUntil');
+    }
+  }
+
   function selectMatchingPreset() {
     form.setValue('validityPreset', findValidityPreset(form.getValues()));
   }
@@ -60,7 +68,7 @@ export function ValidityFields({ form }) {
       {renderDateField({
         name: 'issueDate',
         maximumDate: today,
-        onChanged: () => applyPreset(selectedPreset),
+        onChanged: updateValidUntil,
       })}
       <Field label={t('prescriptionForm.startWithin')}>
         <ChipGroup
