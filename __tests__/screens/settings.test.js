@@ -1,5 +1,5 @@
 import { getNotificationState } from '../support/notificationActions';
-import { fillPatientForm } from '../support/patientActions';
+import { fillPatientForm, openPatient } from '../support/patientActions';
 import { renderSignedInApp } from '../support/renderApp';
 import { readServerDocument, seedPractice } from '../support/seedPractice';
 import { openSettings } from '../support/settingsActions';
@@ -133,4 +133,18 @@ test('signing out names the unsent changes before it discards them', async () =>
   await app.press('Discard and sign out');
 
   expect(await app.findByLabelText('Work e-mail')).toBeVisible();
+});
+
+test('signing out after only reading offline warns of no loss', async () => {
+  await practice.addPatient();
+  const app = await renderSignedInApp(practice.admin);
+  app.phone.setOnline(false);
+  await openPatient(app, 'Mia Müller');
+  await app.press('Back');
+  await openSettings(app);
+
+  await app.press('Sign out');
+
+  await app.findByText('Sign out of Nextword?');
+  expect(app.queryAllByText(/will be lost/).length).toBe(0);
 });

@@ -1,4 +1,5 @@
 import { openPatientWithRecords } from '../browser/openPatientWithRecords.js';
+import { setNotificationState } from '../browser/setNotificationState.js';
 
 // The app ignores faster taps as a double tap.
 const TAP_INTERVAL_MS = 800;
@@ -12,10 +13,16 @@ async function captureContactLog({ app, t, press, waitForText }, capture) {
   await press(t('contactLog.delete'));
   await capture('delete');
   await press(t('common.cancel'));
+  await rows.first().click();
+  await press(t('common.edit'));
+  await capture('edit');
+  await press(t('common.close'));
 
   await press(t('common.call'));
   await waitForText(t('fields.outcome'));
   await capture('sheet');
+  await press(t('contactForm.save'));
+  await capture('sheet-error');
   await press(t('contactOutcomes.not_reached'), 'radio');
   await press(t('reminderPicker.choices.week'), 'radio');
   await capture('sheet-reminder');
@@ -24,11 +31,16 @@ async function captureContactLog({ app, t, press, waitForText }, capture) {
   await press(t('common.back'));
 }
 
-async function captureReminders({ page, app, t, press }, capture) {
+async function captureReminders(preview, capture) {
+  const { page, app, t, press } = preview;
   await press(t('titles.dashboard'), 'tab');
   await capture('today');
   await press(new RegExp(t('titles.reminders')), 'tab');
   await capture('reminders');
+  await setNotificationState(preview, { isExactAlarmDenied: true });
+  await capture('reminders-exact-alarms-denied');
+  await setNotificationState(preview, { isPermissionGranted: false });
+  await capture('reminders-denied');
   await press(t('reminders.views.team'), 'tab');
   await capture('reminders-team');
   await press(t('reminders.views.mine'), 'tab');

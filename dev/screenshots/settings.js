@@ -1,13 +1,9 @@
+import { setNotificationState } from '../browser/setNotificationState.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
 
 export async function runScenario(preview, capture) {
   const { t, page, press, fill } = preview;
   const pressRow = key => press(new RegExp(t(key)));
-  const setNotificationState = state =>
-    page.evaluate(
-      fields => window.previewDevice.notifications.store.setState(fields),
-      state,
-    );
 
   await signInToDemoPractice(preview);
   await press(t('titles.more'), 'tab');
@@ -22,7 +18,7 @@ export async function runScenario(preview, capture) {
   await capture('language');
   await press(t(`languages.${preview.language}`), 'radio');
 
-  await setNotificationState({ isExactAlarmDenied: true });
+  await setNotificationState(preview, { isExactAlarmDenied: true });
   await capture('exact-alarms-denied');
 
   await pressRow('expiryWindow.title');
@@ -38,7 +34,7 @@ export async function runScenario(preview, capture) {
     .scrollIntoViewIfNeeded();
   await capture('end');
 
-  // Opening a patient while offline leaves an unsent audit entry.
+  // A contact that is logged offline gives the sign-out dialog its warning.
   await page.evaluate(() =>
     window.previewDevice.connectivity.setConnected(false),
   );
@@ -46,9 +42,12 @@ export async function runScenario(preview, capture) {
     const { store, pressNotification } = window.previewDevice.notifications;
     pressNotification(store.getState().scheduled[0]);
   });
-  await preview.findByRole('button', t('patientForm.editTitle')).waitFor();
+  await press(t('contactForm.addTitle'));
+  await press(t('contactOutcomes.declined'), 'radio');
+  await press(t('contactForm.save'));
+  await press(t('common.dismiss'));
   await press(t('common.back'));
-  await setNotificationState({ isPermissionGranted: false });
+  await setNotificationState(preview, { isPermissionGranted: false });
   await preview.app.getByText(t('settings.offline')).scrollIntoViewIfNeeded();
   await capture('offline-and-denied');
   await press(t('common.signOut'));

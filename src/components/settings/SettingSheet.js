@@ -35,6 +35,7 @@ export function SettingSheet({
       onClose={onClose}
     >
       <FormTextField
+        autoFocus
         form={form}
         name={name}
         enterKeyHint="done"

@@ -16,11 +16,9 @@ export function SignOutButton() {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const unsentCount = useSelector(selectUnsentCount);
   const reviewCount = useSelector(selectReviewCount);
-  const readLogCount = useSelector(state => state.tables.readLogs.size);
   const warnings = [
     unsentCount > 0 && t('signOut.unsent', { count: unsentCount }),
     reviewCount > 0 && t('signOut.review', { count: reviewCount }),
-    readLogCount > 0 && t('signOut.readLogs', { count: readLogCount }),
   ].filter(Boolean);
 
   return (
