@@ -10,7 +10,7 @@ import {
 import { openPatient } from '../support/patientActions';
 import { renderSignedInApp } from '../support/renderApp';
 import { runNotificationJob } from '../support/runNotificationJob';
-import { seedPractice } from '../support/seedPractice';
+import { seedPracticeAtNoon } from '../support/seedPracticeAtNoon';
 import { waitUntil } from '../support/waitUntil';
 
 /** Sets the reminder to the first full minute that is a minute away, and returns its time. */
@@ -30,7 +30,7 @@ async function logContactWithReminder(app, timeZone) {
 }
 
 test('acceptance 7: a reminder in one minute is pushed once, is listed, and Done removes it', async () => {
-  const practice = await seedPractice();
+  const practice = await seedPracticeAtNoon();
   const patient = await practice.addPatient();
   const app = await renderSignedInApp(practice.admin);
   await openPatient(app, 'Mia Müller');

@@ -63,27 +63,34 @@ test('a changed warning window updates the count', async () => {
   expect(await app.findByText('1 expiring soon')).toBeOnTheScreen();
 });
 
-test('a prescription that expired in the background shows on return to the foreground', async () => {
-  await addPatientWithDaysLeft(0);
-  const app = await renderSignedInApp(practice.admin);
-  await app.findByText('1 expiring soon');
+describe('a prescription on its last day', () => {
+  let app;
 
-  app.device.appState.setStatus('background');
-  setCurrentTime(practice.getTimestamp(1, '08:00'));
-  act(() => app.device.appState.setStatus('active'));
+  beforeEach(async () => {
+    await addPatientWithDaysLeft(0);
+    app = await renderSignedInApp(practice.admin);
+    await app.findByText('1 expiring soon');
+    // Online, the later clock would start a token refresh that outlasts the test.
+    app.device.connectivity.setConnected(false);
+  });
 
-  expect(app.getByText('1 expired')).toBeOnTheScreen();
-});
+  test('shows as expired on return to the foreground the next morning', () => {
+    app.device.appState.setStatus('background');
 
-test('a prescription expires at midnight while the app stays open', async () => {
-  await addPatientWithDaysLeft(0);
-  const midnight = practice.getTimestamp(1, '00:00');
-  const app = await renderSignedInApp(practice.admin);
-  setCurrentTime(midnight - 100);
-  app.device.appState.setStatus('active');
-  await app.findByText('1 expiring soon');
+    setCurrentTime(practice.getTimestamp(1, '08:00'));
+    act(() => app.device.appState.setStatus('active'));
 
-  setCurrentTime(midnight);
+    expect(app.getByText('1 expired')).toBeOnTheScreen();
+  });
 
-  expect(await app.findByText('1 expired')).toBeOnTheScreen();
+  test('expires at midnight while the app stays open', async () => {
+    const midnight = practice.getTimestamp(1, '00:00');
+    setCurrentTime(midnight - 100);
+    act(() => app.device.appState.setStatus('active'));
+    expect(app.getByText('1 expiring soon')).toBeOnTheScreen();
+
+    setCurrentTime(midnight);
+
+    expect(await app.findByText('1 expired')).toBeOnTheScreen();
+  });
 });
