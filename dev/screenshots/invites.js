@@ -37,49 +37,18 @@ async function seedInvitingPractice({ name, email, language, invitedAt }) {
   };
 }
 
-export async function runScenario(
-  { page, t, language, press, fill, waitForText, signIn },
-  capture,
-) {
-  const email = `sara@praxis-${generateId().slice(0, 6)}.test`;
-  const now = Date.now();
-  await seedInvitingPractice({
-    name: 'Sprachraum Nord',
-    email,
-    language,
-    invitedAt: now - 9 * DAY_MS,
-  });
-  const { member, message } = await seedInvitingPractice({
-    name: 'Logopädie am Park',
-    email,
-    language,
-    invitedAt: now,
-  });
-  const pageUrl = message.button.url;
-
-  await waitForText(t('signIn.tagline'));
-  await page.evaluate(
+function openInviteLink(page, { message }) {
+  return page.evaluate(
     url => window.previewDevice.links.receiveUrl(url),
-    INVITE_APP_URL + new URL(pageUrl).search,
+    INVITE_APP_URL + new URL(message.button.url).search,
   );
-  await waitForText('Logopädie am Park');
-  await capture('sign-in');
+}
 
-  await signIn(email);
-  await waitForText(t('invites.accept'));
-  await capture('list');
-
-  await press(t('invites.accept'));
-  await fill(t('createPractice.memberName'), 'Sara Haas');
-  await capture('accept');
-  await press(t('invites.join'));
-  await waitForText(t('noPatients.title'));
-
-  await writeDocuments({ members: [{ ...member, status: 'disabled' }] });
-  await waitForText(t('disabledMember.title'));
-  await capture('disabled');
-  await press(t('account.title'));
-  await capture('account');
+async function captureWebPages(preview, capture, { member, message }) {
+  const { page } = preview;
+  const pageUrl = message.button.url;
+  // capture() inspects preview.app, whose element does not exist on these pages.
+  preview.app = page.locator('body');
 
   await page.goto(pageUrl);
   await capture('page-revoked');
@@ -90,4 +59,52 @@ export async function runScenario(
   await page.goto('about:blank');
   await page.setContent(renderEmail(message).html);
   await capture('email');
+}
+
+export async function runScenario(preview, capture) {
+  const { page, t, language, press, fill, waitForText, signIn } = preview;
+  const email = `sara@praxis-${generateId().slice(0, 6)}.test`;
+  const fields = {
+    name: 'Logopädie am Park',
+    email,
+    language,
+    invitedAt: Date.now(),
+  };
+  const invite = await seedInvitingPractice(fields);
+  const otherAddressInvite = await seedInvitingPractice({
+    ...fields,
+    email: 'david.kern@praxis.test',
+  });
+  await seedInvitingPractice({
+    ...fields,
+    name: 'Sprachraum Nord',
+    invitedAt: Date.now() - 9 * DAY_MS,
+  });
+
+  await waitForText(t('signIn.tagline'));
+  await openInviteLink(page, invite);
+  await waitForText('Logopädie am Park');
+  await capture('sign-in');
+
+  await signIn(email);
+  await waitForText(t('invites.accept'));
+  await capture('list');
+
+  await openInviteLink(page, otherAddressInvite);
+  await waitForText(t('errors.invite_wrong_address'));
+  await capture('wrong-address');
+
+  await press(t('invites.accept'));
+  await fill(t('createPractice.memberName'), 'Sara Haas');
+  await capture('accept');
+  await press(t('invites.join'));
+  await waitForText(t('noPatients.title'));
+
+  await writeDocuments({ members: [{ ...invite.member, status: 'disabled' }] });
+  await waitForText(t('disabledMember.title'));
+  await capture('disabled');
+  await press(t('account.title'));
+  await capture('account');
+
+  await captureWebPages(preview, capture, invite);
 }
