@@ -38,7 +38,7 @@ test('the list shows each member’s role, locations and status', async () => {
 
   const rows = await app.findAllByTestId('member-row');
   expect(rows[0]).toHaveTextContent(
-    /sara@nextword.test.*Staff.*Centre.*Expires/,
+    /sara.*@nextword.test.*Staff.*Centre.*Expires/,
   );
   expect(rows[1]).toHaveTextContent(/Anna Roth.*Admin.*All locations/);
   expect(rows[2]).toHaveTextContent(/Tim Berger \(you\).*Staff.*Centre/);
@@ -110,14 +110,14 @@ test('resending an expired invite sends an e-mail and renews the invite', async 
 });
 
 test('a revoked invite leaves the list', async () => {
-  const { email } = await seedInvite(practice);
+  await seedInvite(practice, { email: 'sara@nextword.test' });
   const app = await renderStaffScreen();
 
-  await chooseRowAction(app, email, 'Revoke invite');
+  await chooseRowAction(app, /sara/, 'Revoke invite');
   await app.press('Revoke');
 
   await app.findByText('Invite revoked');
-  await app.waitForTextRemoval(email);
+  await app.waitForTextRemoval(/sara/);
 });
 
 test('an admin changes a member’s locations', async () => {

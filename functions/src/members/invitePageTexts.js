@@ -36,7 +36,7 @@ export const INVITE_PAGE_TEXTS = {
     buildValidTexts: practiceName => ({
       heading: `Einladung von ${practiceName}`,
       paragraph:
-        'Öffnen Sie die App und melden Sie sich mit der Adresse an, an die die Einladung ging.',
+        'Öffnen Sie die App und melden Sie sich mit der Adresse aus der Einladung an.',
       footer:
         'Es passiert nichts? Installieren Sie Nextword auf Ihrem Handy und melden Sie sich dort an. Sie sehen die Einladung auch ohne diesen Link.',
     }),

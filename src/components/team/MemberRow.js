@@ -5,6 +5,8 @@ import { selectGrantedLocations } from '../../store/teamSelectors';
 import { Avatar, Badge, Card, Column, Icon, Row, Text } from '../ui';
 import { MemberStatusBadge } from './MemberStatusBadge';
 
+const ZERO_WIDTH_SPACE = '\u200b';
+
 /** `onPress` is optional. */
 export function MemberRow({ member, onPress }) {
   const { name, email, role, status } = member;
@@ -14,6 +16,10 @@ export function MemberRow({ member, onPress }) {
   const locationNames = isAdmin(member)
     ? [t('common.allLocations')]
     : locations.map(location => location.name);
+  // Lets a long address wrap before the @ instead of inside a word.
+  const emailText = email.replace('@', `${ZERO_WIDTH_SPACE}@`);
+  const hasName = name !== email;
+  const title = hasName ? name : emailText;
 
   return (
     <Card accessible testID="member-row" onPress={onPress}>
@@ -24,11 +30,11 @@ export function MemberRow({ member, onPress }) {
         />
         <Column fill>
           <Text variant="subheading">
-            {isOwnRow ? t('staff.ownName', { name }) : name}
+            {isOwnRow ? t('staff.ownName', { name }) : title}
           </Text>
-          {name !== email && (
+          {hasName && (
             <Text variant="caption" color="secondaryText">
-              {email}
+              {emailText}
             </Text>
           )}
         </Column>
