@@ -30,6 +30,12 @@ async function chooseOption(chipLabel, optionLabel) {
   await app.press(optionLabel, 'radio');
 }
 
+async function restoreConnection() {
+  await act(async () => app.phone.setOnline(false));
+  await act(async () => app.phone.setOnline(true));
+  await app.waitForTextRemoval(/^Offline/);
+}
+
 async function finishImport() {
   await confirmImport(app);
   await app.findByText('Import finished');
@@ -100,6 +106,35 @@ test('the admin chooses the order of an ambiguous date column', async () => {
   expect(await finishImport()).toMatchObject([{ birthDate: '2020-03-04' }]);
 });
 
+test('the admin chooses the order of names that have no comma', async () => {
+  await openPreview({
+    List: [
+      ['Name', 'Diagnosis'],
+      ['Müller Mia', 'Lisp'],
+    ],
+  });
+
+  await app.press('Last name', 'radio');
+
+  expect(await finishImport()).toMatchObject([
+    { lastName: 'Müller', firstName: 'Mia' },
+  ]);
+});
+
+test.each([
+  ['Name', /^Another column also holds names/],
+  ['Status', /^Everyone is added as Waiting/],
+])('a further column "%s" gives a notice', async (header, expectedNotice) => {
+  await openPreview({
+    List: [
+      ['Name', 'Vorname', header],
+      ['Müller', 'Mia', 'Other'],
+    ],
+  });
+
+  expect(app.getByText(expectedNotice)).toBeOnTheScreen();
+});
+
 test('a blank location takes the one that is chosen in the preview', async () => {
   await openPreview({ List: buildPatientRows(1) });
 
@@ -164,12 +199,23 @@ test('a failed import keeps the choices and can be repeated', async () => {
   await confirmImport(app);
   await app.findByText(/cannot be reached|needs a connection/);
 
-  await act(async () => app.phone.setOnline(false));
-  await act(async () => app.phone.setOnline(true));
-  await app.waitForTextRemoval(/^Offline/);
+  await restoreConnection();
   await app.press('Add 2 patients');
 
   expect(await app.findByText('2 patients added')).toBeOnTheScreen();
+});
+
+test('a preview that failed to reach the server can be retried', async () => {
+  setPickedFile(app, await buildWorkbook({ List: buildPatientRows(1) }));
+  await openImportExport(app);
+  app.phone.setServerReachable(false);
+  await app.press('Choose file');
+  await app.findByText('The file could not be checked');
+
+  await restoreConnection();
+  await app.press('Retry');
+
+  expect(await app.findByLabelText('1 to add')).toBeOnTheScreen();
 });
 
 test('a CSV file gets a message that says what to do, and another file can be chosen', async () => {

@@ -30,7 +30,7 @@ async function capturePendingCall(
 }
 
 async function captureUnusualFiles(preview, capture) {
-  const { t, press, waitForText } = preview;
+  const { page, t, press, waitForText } = preview;
   await pickFile(preview, t('import.chooseFile'), {
     name: 'Liste.csv',
     buffer: Buffer.from('Name;Vorname'),
@@ -43,15 +43,40 @@ async function captureUnusualFiles(preview, capture) {
       ['Martin', 'Léa'],
     ],
   });
+  await page.route('**/previewImport', route => route.abort(), { times: 1 });
   await pickFile(preview, t('import.chooseAnotherFile'), {
     name: 'Liste.xlsx',
     buffer,
   });
+  await waitForText(t('importPreview.notChecked'));
+  await capture('retry');
+  await press(t('common.retry'));
   await waitForText(t('importPreview.namesRequired'));
   await capture('unknown-headers');
   await press(/^Nom:/);
   await capture('field-sheet');
   await press(t('importColumns.ignore'), 'radio');
+  await press(t('common.back'));
+}
+
+async function captureAmbiguousNames(preview, capture) {
+  const { t, press, findByRole, waitForText } = preview;
+  const buffer = await buildWorkbook({
+    Liste: [
+      ['Name', 'Name des Kindes', 'Anmeldung', 'Status'],
+      ['Albers Sabine', 'Albers Jule', '15.03.2024', 'erledigt'],
+    ],
+  });
+  await pickFile(preview, t('import.chooseFile'), {
+    name: 'Liste.xlsx',
+    buffer,
+  });
+  await waitForText(t('importColumns.otherNames'));
+  await findByRole(
+    'radio',
+    t('importOrder.lastFirstName'),
+  ).scrollIntoViewIfNeeded();
+  await capture('ambiguous-names');
   await press(t('common.back'));
 }
 
@@ -89,7 +114,7 @@ async function captureImport(preview, capture) {
   await press(t('importPreview.consent'), 'checkbox');
   await findByRole(
     'radio',
-    t('importDates.day_first'),
+    t('importOrder.day_first'),
   ).scrollIntoViewIfNeeded();
   await capture('preview-choices');
   await capturePendingCall(
@@ -111,6 +136,7 @@ export async function runScenario(preview, capture) {
   await capture('home');
   await captureImport(preview, capture);
   await captureUnusualFiles(preview, capture);
+  await captureAmbiguousNames(preview, capture);
   await page.evaluate(() =>
     window.previewDevice.connectivity.setConnected(false),
   );

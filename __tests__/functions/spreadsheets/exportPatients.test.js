@@ -91,6 +91,19 @@ test('the header row is frozen and has filters', async () => {
   expect(worksheet.autoFilter).toBe('A1:N2');
 });
 
+test('long notes wrap within their column', async () => {
+  const practice = await seedPractice();
+  await practice.addPatient({ notes: 'Afternoons only. '.repeat(20) });
+
+  const { base64 } = await exportPatients(practice.admin);
+
+  const [worksheet] = (await loadWorkbook(base64)).worksheets;
+  expect(worksheet.getCell('K2').alignment).toEqual({
+    vertical: 'top',
+    wrapText: true,
+  });
+});
+
 test.each(['=SUM(A1:A9)', '@A1', '<b>&amp;</b>', '_x0041_'])(
   'the text %s stays text',
   async lastName => {

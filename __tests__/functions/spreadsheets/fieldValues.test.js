@@ -26,6 +26,10 @@ test.each([
   ['phone', '0711/123456 / 0171 5550123', '0711 123456', 'partly_read'],
   ['phone', '0711 123456\n0171 5550123', '0711 123456', 'partly_read'],
   ['phone', 'ab 01.03.2027 über die Kita', null, 'unreadable'],
+  ['phone', '12345 / 0171 5550123', '0171 5550123', 'partly_read'],
+  ['phone', '0711 123456 14-16 Uhr', '0711 123456', 'partly_read'],
+  ['phone', '0171 5550123 (8-12)', '0171 5550123', 'partly_read'],
+  ['phone', '15.01.26', null, 'unreadable'],
   ['phone', '4,91716E+12', null, 'unreadable'],
   [
     'email',
@@ -58,6 +62,29 @@ test('a numeric phone number is kept with a warning, even in a cell with a date 
 
   expect(patients[0].phone).toBe('1715550123');
   expect(getIssueCodes(warnings)).toEqual(['phone_numeric']);
+});
+
+test.each(['123456', '0711'])(
+  'the phone number %s is kept with a warning',
+  async text => {
+    const { patients, warnings } = await parseColumn('Phone', [text]);
+
+    expect(patients[0].phone).toBe(text);
+    expect(getIssueCodes(warnings)).toEqual(['phone_incomplete']);
+  },
+);
+
+test.each([
+  [0.625, '15:00'],
+  [46096.625, '15.03.2026 15:00'],
+])('the time cell %d is the note %s', async (serialNumber, expectedNotes) => {
+  const { patients } = await parseColumn('Notes', [serialNumber], {
+    editWorksheet(worksheet) {
+      worksheet.getCell('D2').numFmt = 'hh:mm';
+    },
+  });
+
+  expect(patients[0].notes).toBe(expectedNotes);
 });
 
 test('a check mark under "Dringend" is the priority urgent', async () => {

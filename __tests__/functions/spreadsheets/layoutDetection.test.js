@@ -35,7 +35,10 @@ test.each([
     ['Tel.-Nr.', 'Telefon 1', 'Handy Mutter', 'Phone number', 'Mobile'],
   ],
   ['email', ['E-Mail', 'eMail-Adresse', 'Mail Eltern', 'Email address']],
-  ['diagnosis', ['Störungsbild', 'Diagnose/ICD', 'Reason for referral']],
+  [
+    'diagnosis',
+    ['Störungsbild', 'Diagnose/ICD', 'Anmeldegrund', 'Reason for referral'],
+  ],
   ['priority', ['Prio', 'Priorität', 'Dringlichkeit', 'Urgency']],
   ['locationName', ['Standort', 'Location name', 'Praxis']],
   [
@@ -47,6 +50,8 @@ test.each([
       'angemeldet am',
       'Datum',
       'Wartet seit',
+      'Anruf am',
+      'Tel. Anfrage am',
     ],
   ],
   [
@@ -71,6 +76,14 @@ test.each([
       'Ort',
       'Referred by',
       'Archive reason',
+      'Rezept seit',
+      'In Behandlung seit',
+      'Aufnahme durch',
+      'Geburtsdatum Mutter',
+      'Diagnosedatum',
+      'tel. erreichbar',
+      'Mail gesendet',
+      'von',
     ],
   ],
 ])('matchHeader gives field %s for %j', (expectedField, headers) => {

@@ -102,3 +102,71 @@ test('a comment on a cell goes into the notes', async () => {
 
   expect(patients[0].notes).toBe("Mutter & Vater, geht's ab 14 Uhr?");
 });
+
+test.each(['"', '-"-', 'dito'])(
+  'the ditto mark %s takes the value above it, with a warning',
+  async mark => {
+    const { patients, warnings } = await parseRows([
+      HEADERS,
+      MIA_ROW,
+      [2, mark, 'Ben', 'Stottern', mark],
+    ]);
+
+    expect(patients[1]).toMatchObject({
+      lastName: 'Müller',
+      phone: '0711 123456',
+    });
+    expect(getIssueCodes(warnings)).toEqual(['row_has_ditto']);
+  },
+);
+
+test('a second table below the first is read by its own headers', async () => {
+  const { patients } = await parseRows([
+    HEADERS,
+    MIA_ROW,
+    [],
+    ['Vorname', 'Nachname', 'Geburtsdatum', 'Diagnose', 'E-Mail'],
+    ['Karl', 'Winter', '15.03.1950', 'Aphasie', 'karl@example.org'],
+  ]);
+
+  expect(patients).toMatchObject([
+    { lastName: 'Müller', phone: '0711 123456', email: null },
+    {
+      lastName: 'Winter',
+      firstName: 'Karl',
+      birthDate: '1950-03-15',
+      phone: null,
+      email: 'karl@example.org',
+    },
+  ]);
+});
+
+test('a patient whose values match headers does not start a second table', async () => {
+  const { patients } = await parseRows([
+    ['Name', 'Vorname', 'Dringend'],
+    ['Kind', 'Mia', 'dringend'],
+  ]);
+
+  expect(patients).toMatchObject([{ lastName: 'Kind', firstName: 'Mia' }]);
+});
+
+test.each([
+  [
+    ['Datum', 'Anmeldung telefonisch'],
+    ['15.12.2026', '15.01.2026'],
+  ],
+  [
+    ['aufgenommen von', 'Datum'],
+    ['SB', '15.01.2026'],
+  ],
+])(
+  'of the columns %j, the second is the added date',
+  async (headers, values) => {
+    const { patients } = await parseRows([
+      ['Name', ...headers],
+      ['Müller, Mia', ...values],
+    ]);
+
+    expect(patients[0].addedDate).toBe('2026-01-15');
+  },
+);

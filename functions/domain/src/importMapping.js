@@ -18,6 +18,7 @@ export const REPEATABLE_FIELDS = [
   'notes',
 ];
 
+export const DATE_FIELDS = ['birthDate', 'addedDate'];
 export const DATE_ORDERS = ['day_first', 'month_first'];
 
 export function hasNameFields(fields) {

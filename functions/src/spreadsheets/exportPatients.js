@@ -60,13 +60,16 @@ async function readNamesById(db, collectionName, practiceId) {
 }
 
 async function readPatients(db, practiceId, { locationId, tab }) {
-  const query = queryPractice(db, 'patients', practiceId).select(
+  let query = queryPractice(db, 'patients', practiceId).select(
     ...DOCUMENT_FIELDS,
   );
-  const patients = await readDocuments(
-    locationId ? query.where('locationId', '==', locationId) : query,
-  );
-  return filterPatientsByTab(patients, tab);
+  if (locationId) {
+    query = query.where('locationId', '==', locationId);
+  }
+  if (tab !== 'all') {
+    query = query.where('state', '==', tab);
+  }
+  return filterPatientsByTab(await readDocuments(query), tab);
 }
 
 function buildRow(

@@ -1,4 +1,5 @@
 import { createRejection } from '../common/errors.js';
+import { alignTables } from './parsing/alignTables.js';
 import { collectPatients } from './parsing/collectPatients.js';
 import { describeColumns, getSamples } from './parsing/describeColumns.js';
 import { chooseTable, findTables } from './parsing/findTables.js';
@@ -42,10 +43,19 @@ export async function parseWorkbook(
 
   const filledRows = readRows(table);
   const headerRow = filledRows.find(row => row.rowNumber === headerRowNumber);
-  const rows = filledRows.filter(row => row.rowNumber > headerRowNumber);
+  const groupRow = filledRows.find(
+    row => row.rowNumber === headerRowNumber - 1,
+  );
+  const { headerCells, rows } = alignTables(
+    headerRow?.cells ?? [],
+    filledRows.filter(row => row.rowNumber > headerRowNumber),
+  );
   enforceLimit('too_many_rows', table.isTruncated ? Infinity : rows.length);
 
-  const columns = describeColumns(headerRow?.cells ?? [], rows, layout);
+  const columns = describeColumns(
+    { groupCells: groupRow?.cells ?? [], headerCells, rows },
+    layout,
+  );
   return {
     sheetNames: tables.map(({ name }) => name),
     sheetName: table.name,

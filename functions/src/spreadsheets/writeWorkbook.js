@@ -10,13 +10,16 @@ const HEADER_STYLE = {
   alignment: { vertical: 'middle' },
 };
 
-function getNumberFormat(type = 'text', language) {
+function getColumnStyle(type = 'text', language) {
   const numberFormats = {
     text: TEXT_FORMAT,
     date: DATE_FORMATS[language],
     dateTime: `${DATE_FORMATS[language]} hh:mm`,
   };
-  return numberFormats[type];
+  return {
+    numFmt: numberFormats[type],
+    alignment: { vertical: 'top', wrapText: type === 'text' },
+  };
 }
 
 // exceljs writes a Date's UTC fields, and writes every string as text, even one that starts with =.
@@ -45,7 +48,7 @@ function addSheet(workbook, { name, columns, rows }, { language, timeZone }) {
   worksheet.columns = columns.map(({ header, width, type }) => ({
     header,
     width,
-    style: { numFmt: getNumberFormat(type, language) },
+    style: getColumnStyle(type, language),
   }));
   worksheet.autoFilter = {
     from: { row: 1, column: 1 },

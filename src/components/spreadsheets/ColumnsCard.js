@@ -17,7 +17,8 @@ export function ColumnsCard({ preview, hasNames, actions, disabled }) {
   const [isExpanded, setIsExpanded] = useState(!hasNames);
   const showsAll = isExpanded || !hasNames;
   const visibleColumns = columns.filter(
-    column => showsAll || MAIN_FIELDS.includes(column.field),
+    column =>
+      showsAll || column.hasNameHeader || MAIN_FIELDS.includes(column.field),
   );
   const fieldOptions = [
     { value: null, label: t('importColumns.ignore') },

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useImportForm } from '../../hooks/useImportForm';
 import { FormCheckboxField, FormLayout } from '../forms';
 import { Banner } from '../ui';
+import { ColumnOrderCard } from './ColumnOrderCard';
 import { ColumnsCard } from './ColumnsCard';
-import { DateOrderCard } from './DateOrderCard';
 import { ImportFileCard } from './ImportFileCard';
 import { ImportLocationsCard } from './ImportLocationsCard';
 import { ImportProgress } from './ImportProgress';
@@ -73,18 +73,14 @@ export function ImportForm({
         actions={actions}
         disabled={isLoading}
       />
-      {columns
-        .filter(column => column.ambiguousDate)
-        .map(column => (
-          <DateOrderCard
-            key={column.letter}
-            column={column}
-            disabled={isLoading}
-            onChange={dateOrder =>
-              actions.setDateOrder(column.letter, dateOrder)
-            }
-          />
-        ))}
+      {columns.map(column => (
+        <ColumnOrderCard
+          key={column.letter}
+          column={column}
+          actions={actions}
+          disabled={isLoading}
+        />
+      ))}
       {unmatchedGroups.length > 0 && (
         <ImportLocationsCard form={form} groups={unmatchedGroups} />
       )}

@@ -6,11 +6,19 @@ import { getColumnTitle } from './importText';
 export function MappingNotices({ columns, disabled, onMapToNotes }) {
   const { t } = useTranslation();
   const hasAddedDate = columns.some(column => column.field === 'addedDate');
-  const unmappedTitles = columns
-    .filter(column => column.field === null && column.samples.length > 0)
-    .map(column => getColumnTitle(t, column));
+  const filledColumns = columns.filter(column => column.samples.length > 0);
+  const unmappedColumns = filledColumns.filter(column => column.field === null);
+  const unmappedTitles = unmappedColumns.map(column =>
+    getColumnTitle(t, column),
+  );
   return (
     <>
+      {unmappedColumns.some(column => column.hasNameHeader) && (
+        <Banner message={t('importColumns.otherNames')} />
+      )}
+      {filledColumns.some(column => column.hasStatusHeader) && (
+        <Banner message={t('importColumns.statusIgnored')} />
+      )}
       {!hasAddedDate && <Banner message={t('importColumns.noAddedDate')} />}
       {unmappedTitles.length > 0 && (
         <>

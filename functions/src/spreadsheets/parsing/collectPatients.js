@@ -1,5 +1,9 @@
 import { getDuplicateKey } from '@nextword/domain/duplicates';
-import { hasNameFields, NAME_FIELDS } from '@nextword/domain/importMapping';
+import {
+  COMBINED_NAME_FIELDS,
+  hasNameFields,
+  NAME_FIELDS,
+} from '@nextword/domain/importMapping';
 import { shortenText } from './describeColumns.js';
 import { readPatient } from './readPatient.js';
 
@@ -42,6 +46,17 @@ function getPatientRows(rows, columnsByNumber) {
     }
   }
   return patientRows;
+}
+
+// In a column with both names, "März 2026" or "Stand: heute" would be split like a name.
+function isSectionHeading({ cells, rowNumber }, columnsByNumber) {
+  const [{ columnNumber, text, mergeEndRow }] = cells;
+  const isMergedAcrossColumns = mergeEndRow === rowNumber;
+  return (
+    cells.length === 1 &&
+    COMBINED_NAME_FIELDS.includes(columnsByNumber.get(columnNumber).field) &&
+    (isMergedAcrossColumns || /^[^,]*[\d:]/.test(text))
+  );
 }
 
 function findNameError({ lastName, firstName, birthDate }) {
@@ -95,7 +110,9 @@ export function collectPatients(
       isDate1904,
       hasAddedDateColumn,
     });
-    const nameError = findNameError(patient);
+    const nameError = isSectionHeading(row, columnsByNumber)
+      ? { code: 'section_heading' }
+      : findNameError(patient);
     if (nameError) {
       result.skippedRows.push(
         buildRowReport('error', row, patient, [nameError]),

@@ -10,7 +10,11 @@ const MAX_PHONE_DIGITS = 17;
 // A slash separates two numbers only before a new prefix: "0711/123456 / 0171 5550123".
 const PHONE_SEPARATOR =
   /[^\d \u00a0+\-\u2010-\u2015/.()]+|(?<=[\d -]{6})\/(?= ?[0+][\d /-]{8})/;
-const DOTTED_DATE = /(?<![\d.])\d\d?\.\d\d?\.(19|20)\d\d(?![\d.])/g;
+const DOTTED_DATE = /(?<![\d.])\d\d?\.\d\d?\.(19|20)?\d\d(?![\d.])/g;
+// "14-16 Uhr" and "(8-12)" would otherwise extend the number before them.
+const CALLING_HOURS =
+  /\s\(?(\d\d?([:.]\d\d)? ?[-–] ?)?\d\d?(:\d\d|([.]\d\d)? ?(uhr|h)\b)|\(\d\d? ?[-–] ?\d\d?\)/gi;
+const PHONE_PREFIX = /^[0+]/;
 
 function countDigits(text) {
   return text.replace(/\D/g, '').length;
@@ -35,13 +39,22 @@ export function readPhone(cell) {
       ? { value: cell.text, warning: 'phone_numeric' }
       : UNREADABLE;
   }
-  const text = cell.text.replace(/^'/, '').replace(DOTTED_DATE, ',');
+  const text = cell.text
+    .replace(/^'/, '')
+    .replace(DOTTED_DATE, ',')
+    .replace(CALLING_HOURS, ',');
   const phone = phoneSchema.safeParse(text).data;
   const phoneNumbers = PHONE_SEPARATOR.test(text) ? findPhoneNumbers(text) : [];
-  if (!phone || phoneNumbers.length > 1) {
-    return buildPartialResult(
-      phoneNumbers.find(number => /^[0+]/.test(number)),
-    );
+  const firstNumber = phoneNumbers.find(number => PHONE_PREFIX.test(number));
+  if (
+    !phone ||
+    phoneNumbers.length > 1 ||
+    (firstNumber && firstNumber !== phone)
+  ) {
+    return buildPartialResult(firstNumber);
+  }
+  if (!PHONE_PREFIX.test(phone) || countDigits(phone) < MIN_PHONE_DIGITS) {
+    return { value: phone, warning: 'phone_incomplete' };
   }
   return countDigits(phone) > MAX_PHONE_DIGITS
     ? { value: phone, warning: 'phone_too_long' }

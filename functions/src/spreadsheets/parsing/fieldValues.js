@@ -13,7 +13,7 @@ const EMPTY_MARKER = /^([-–—/]+|n\/a|k\. ?a\.?|keine?|none)$/i;
 
 const PRIORITY_PATTERNS = {
   urgent:
-    /^((very |sehr )?(urgent|dringend|dringlich|eilig)|very high|sehr hoch|akut|acute|sofort|asap|eilt|notfall)$/,
+    /^((very |sehr )?(urgent|dringend|dringl(ich)?|eilig)|very high|sehr hoch|akut|acute|sofort|asap|eilt|notfall)$/,
   high: /^(high|hoch|hohe|erhoeht|wichtig|important|bevorzugt)$/,
   normal:
     /^(normale?|standard|regular|regulaer|routine|medium|mittel|low|niedrig|gering|not urgent|nicht dringend|no|nein|false)$/,

@@ -1,7 +1,6 @@
-import { NAME_FIELDS } from '@nextword/domain/importMapping';
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { matchHeader } from './headerNames.js';
+import { isNameHeaderField, matchHeader } from './headerNames.js';
 import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
 import { readRows } from './readRows.js';
 
@@ -14,10 +13,7 @@ function countHeaderFields(row) {
   const fields = row.cells
     .map(cell => matchHeader(cell.text)?.field)
     .filter(Boolean);
-  const hasNameHeader = fields.some(
-    field => field === 'name' || NAME_FIELDS.includes(field),
-  );
-  return hasNameHeader ? new Set(fields).size : 0;
+  return fields.some(isNameHeaderField) ? new Set(fields).size : 0;
 }
 
 // For unknown headers: the first row that is about as wide as the table, unless it has data values.

@@ -1,3 +1,4 @@
+import { NAME_FIELDS } from '@nextword/domain/importMapping';
 import { transliterateText } from '@nextword/domain/text';
 
 const MAX_HEADER_LENGTH = 80;
@@ -39,6 +40,8 @@ const EXACT_PATTERNS = {
 
 // Tried in this order on the words of a header that has no exact match: "Tel. Mutter" is a phone.
 const PARTIAL_PATTERNS = {
+  addedDate:
+    /\b(anmeld|angemeldet|aufnahme|aufgenommen|anfrage|eingang|eingetragen|erstkontakt|hinzugefuegt|added|regist|referral date|date referr|enquiry)|\b(seit|since)$|^(referred|(erst)?anruf(datum)?)$/,
   email: /\be?mail/,
   phone:
     /\b(tel|telefon(nummer|nr)?|(tele)?phone|mobil\w*|handy\w*|festnetz\w*)\b|^(kontakt|contact( number| no)?)$/,
@@ -46,11 +49,9 @@ const PARTIAL_PATTERNS = {
     /\b(mutter|vater|eltern|mother|father|parents?|guardian|carer|angehoerige\w*|ansprechp\w*|kontaktperson|bezugsperson|betreuer\w*)\b/,
   birthDate: /\b(geburtsdatum|geb dat\w*|birth ?date|date birth|dob)\b/,
   diagnosis:
-    /diagnos[ei]|stoerung|\b(icd|indikation|befund|(anmelde)?grund|reason|problem)\b/,
+    /diagnos[ei]|stoerung|\b(icd|indikation|befund|(anmelde|anfrage|aufnahme)?grund|reason|problem)\b/,
   priority: /\b(prio|dringlich|urgen)/,
   locationName: /\b(standort|location)\b|^(praxis|practice)$/,
-  addedDate:
-    /\b(anmeld|angemeldet|aufnahme|aufgenommen|anfrage|eingang|eingetragen|erstkontakt|hinzugefuegt|added|regist|referral date|date referr|enquiry)|\b(seit|since)$|^(datum|date|referred)$/,
   notes: /\b(bemerkung|anmerkung|notiz|notes?\b|comment)/,
 };
 
@@ -58,8 +59,43 @@ const PARTIAL_PATTERNS = {
 const UNRELATED_PATTERN =
   /arzt|aerzt|kasse|kita|schule|therapeut|archiv|\b(doctor|gp|school|therapist|insur)/;
 
-function findField(patterns, text) {
-  return Object.keys(patterns).find(field => patterns[field].test(text));
+// Words that give a partial match another meaning: "Rezept seit", "Beruf Mutter", "Diagnosedatum".
+const EXCLUSION_PATTERNS = {
+  addedDate:
+    /rezept|verordnung|behandlung|diagnos|stoerung|grund|standort|bemerk|therapie seit|\b(vo|alter|durch|by|reason|prescription|treatment)\b/,
+  email: /gesendet|verschickt|\bsent\b/,
+  phone: /erreichbar$|\bzeit/,
+  guardianName:
+    /beruf|sprache|adresse|anschrift|\b(geb|birth|dob|info|address)/,
+  birthDate: /mutter|vater|eltern|mother|father|parent/,
+  diagnosis: /datum|\b(date|seit|since)\b/,
+};
+
+// It can be any date, so a more specific header takes precedence.
+const GENERIC_DATE_HEADER = /^(datum|date)$/;
+const PATIENT_WORD = /\b(pat|patient\w*|[ck]lient\w*|kind(es)?|child)\b/i;
+
+function findExactField(text) {
+  return Object.keys(EXACT_PATTERNS).find(field =>
+    EXACT_PATTERNS[field].test(text),
+  );
+}
+
+function findPartialField(text) {
+  return Object.keys(PARTIAL_PATTERNS).find(
+    field =>
+      PARTIAL_PATTERNS[field].test(text) &&
+      !EXCLUSION_PATTERNS[field]?.test(text),
+  );
+}
+
+export function hasPatientWord(header) {
+  return PATIENT_WORD.test(header);
+}
+
+/** `field` is a result of matchHeader. */
+export function isNameHeaderField(field) {
+  return field === 'name' || NAME_FIELDS.includes(field);
 }
 
 function splitWords(header) {
@@ -68,7 +104,7 @@ function splitWords(header) {
     ?.filter(word => !FILLER_WORD.test(word));
 }
 
-/** Returns `{ field, isExact }` for an English or German column header, or null. */
+/** Returns `{ field, isExact, isGeneric }` for an English or German column header, or null. */
 export function matchHeader(header) {
   const words =
     header.length <= MAX_HEADER_LENGTH &&
@@ -77,11 +113,18 @@ export function matchHeader(header) {
   if (!words || UNRELATED_PATTERN.test(words.join(' '))) {
     return null;
   }
-  const exactField = findField(EXACT_PATTERNS, words.join(''));
+  // "Patient" is a name header, but "von" and "am" are not.
+  if (words.length === 0 && !hasPatientWord(header)) {
+    return null;
+  }
+  if (GENERIC_DATE_HEADER.test(words.join(''))) {
+    return { field: 'addedDate', isExact: false, isGeneric: true };
+  }
+  const exactField = findExactField(words.join(''));
   if (exactField) {
     return { field: exactField, isExact: true };
   }
-  const partialField = findField(PARTIAL_PATTERNS, words.join(' '));
+  const partialField = findPartialField(words.join(' '));
   if (partialField) {
     return { field: partialField, isExact: false };
   }

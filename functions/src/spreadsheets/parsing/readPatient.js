@@ -12,6 +12,10 @@ const EMPTY_PATIENT = Object.fromEntries(
   PATIENT_COLUMN_FIELDS.map(field => [field, null]),
 );
 
+// A placeholder, a remark, two siblings or a form of address: "?", "Mia (5 J.)", "Mia und Ben", "Frau".
+const UNUSUAL_NAME =
+  /^\P{L}|[?(&+/:]|\s(und|u\.|and)\s|^(frau|herr|fr|hr|fam|familie|mrs?|ms)(\.|\s|$)/iu;
+
 function addNote(draft, { text }, { header, hasNotesHeader }) {
   draft.noteLines.push(header && !hasNotesHeader ? `${header}: ${text}` : text);
 }
@@ -43,7 +47,9 @@ function addCombinedName(draft, cell, column) {
   for (const [field, text] of Object.entries(names)) {
     addFieldValue(draft, { ...cell, text }, { ...column, field });
   }
-  if (isGuess) {
+  // The preview asks for the order only if the column has an ambiguousName.
+  const isOrderGuess = !column.ambiguousName && !cell.text.includes(',');
+  if (isGuess || isOrderGuess) {
     draft.warnings.push({ code: 'name_split', result: draft.patient.lastName });
   }
 }
@@ -87,6 +93,10 @@ export function readPatient(row, columnsByNumber, options) {
   patient.priority ??= 'normal';
 
   const rowConditions = {
+    name_unusual: [patient.lastName, patient.firstName].some(name =>
+      UNUSUAL_NAME.test(name ?? ''),
+    ),
+    row_has_ditto: row.cells.some(cell => cell.isDitto),
     row_struck_through: draft.isStruckThrough,
     row_hidden: row.isHidden,
     diagnosis_missing: patient.diagnosis === null,

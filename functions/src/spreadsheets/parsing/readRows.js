@@ -1,3 +1,5 @@
+import pick from 'lodash/pick.js';
+import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
 import { formatDottedDate } from './dateValues.js';
 import { enforceLimit } from './limits.js';
@@ -5,6 +7,10 @@ import { enforceLimit } from './limits.js';
 // Soft hyphens, zero-width spaces, direction marks and escaped carriage returns from pasted text.
 const INVISIBLE_TEXT =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]|_x000D_/g;
+
+const DITTO_MARK = /^([-– ]*(["„“”〃]|'')[-– ]*|dito|dto\.?)$/i;
+// A cell with only a time of day has the first date of its date system.
+const EPOCH_DATES = ['1899-12-30', '1904-01-01'];
 
 function cleanText(text) {
   return text
@@ -14,10 +20,22 @@ function cleanText(text) {
     .trim();
 }
 
+function convertDate(value) {
+  // A serial number is a float, so 15:00 can arrive as 14:59:59.999.
+  const isoText = new Date(round(value.getTime(), -3)).toISOString();
+  const date = isoText.slice(0, 10);
+  const time = isoText.slice(11, 16);
+  if (time === '00:00') {
+    return { type: 'date', text: formatDottedDate(date), date };
+  }
+  return EPOCH_DATES.includes(date)
+    ? { type: 'number', text: time }
+    : { type: 'date', text: `${formatDottedDate(date)} ${time}`, date };
+}
+
 function convertValue(value) {
   if (value instanceof Date) {
-    const date = value.toISOString().slice(0, 10);
-    return { type: 'date', text: formatDottedDate(date), date };
+    return convertDate(value);
   }
   if (typeof value === 'number') {
     return { type: 'number', text: String(value) };
@@ -51,10 +69,22 @@ function readCells(worksheetRow, mergeEndRows) {
   return cells;
 }
 
+function resolveDittoMark(cell, previousCells) {
+  const sourceCell =
+    DITTO_MARK.test(cell.text) &&
+    previousCells.find(
+      ({ columnNumber }) => columnNumber === cell.columnNumber,
+    );
+  return sourceCell
+    ? { ...cell, ...pick(sourceCell, 'type', 'text', 'date'), isDitto: true }
+    : cell;
+}
+
 /**
  * Returns the first `maxRowCount` filled rows as `{ rowNumber, isHidden, cells, comments }`. A cell
  * has `columnNumber`, `text` and a `type`: 'text', 'number', 'error' or 'date' (with `date`).
  * A merged cell is repeated with `isInherited` in the rows below it, but not in other columns.
+ * A ditto mark takes the value above it, with `isDitto`.
  */
 export function readRows(
   { worksheet, mergeEndRows, commentsByRowNumber },
@@ -72,12 +102,14 @@ export function readRows(
     if (ownCells.every(cell => cell.type === 'error')) {
       return;
     }
-    const inheritedCells = (rows.at(-1)?.cells ?? [])
+    const previousCells = rows.at(-1)?.cells ?? [];
+    const inheritedCells = previousCells
       .filter(cell => cell.mergeEndRow >= rowNumber)
       .map(cell => ({ ...cell, isInherited: true }));
-    const cells = [...ownCells, ...inheritedCells].sort(
-      (left, right) => left.columnNumber - right.columnNumber,
-    );
+    const cells = [
+      ...ownCells.map(cell => resolveDittoMark(cell, previousCells)),
+      ...inheritedCells,
+    ].sort((left, right) => left.columnNumber - right.columnNumber);
     const comments = (commentsByRowNumber.get(rowNumber) ?? []).map(cleanText);
     rows.push({ rowNumber, isHidden: worksheetRow.hidden, cells, comments });
 

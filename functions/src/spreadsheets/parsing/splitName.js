@@ -25,7 +25,7 @@ export function splitName(text, field) {
     return {
       lastName: words.slice(0, lastNameLength).join(' '),
       firstName: words.slice(lastNameLength).join(' '),
-      isGuess: true,
+      isGuess: words.length - lastNameLength > 1,
     };
   }
   const lastNameIndex = words.findIndex(

@@ -1,0 +1,100 @@
+import {
+  COMBINED_NAME_FIELDS,
+  DATE_FIELDS,
+  hasNameFields,
+  REPEATABLE_FIELDS,
+} from '@nextword/domain/importMapping';
+import sortBy from 'lodash/sortBy.js';
+import { hasPatientWord, isNameHeaderField } from './headerNames.js';
+
+const YES_OR_NO = /^(x|ja|nein|yes|no)$/i;
+
+function hasMostlyCommas(cells) {
+  const commaCount = cells.filter(cell => cell.text.includes(',')).length;
+  return commaCount * 2 >= cells.length;
+}
+
+/** Returns an example if most names lack a comma, because "Müller Mia" looks like "Mia Müller". */
+export function findAmbiguousName(cells) {
+  return hasMostlyCommas(cells)
+    ? undefined
+    : cells.find(({ text }) => /\s/.test(text) && !/[,:\d]/.test(text))?.text;
+}
+
+// "Name" is the last name beside "Vorname", the first name beside "Surname", and otherwise both.
+function resolveNameField(column, headerFields) {
+  const hasLastName = headerFields.includes('lastName');
+  const hasFirstName = headerFields.includes('firstName');
+  if (hasNameFields(headerFields)) {
+    return null;
+  }
+  if (hasLastName || hasFirstName) {
+    return hasFirstName ? 'lastName' : 'firstName';
+  }
+  return hasMostlyCommas(column.cells) ? 'lastFirstName' : 'firstLastName';
+}
+
+// "Patient" can hold numbers, "Kind" check marks, and "aufgenommen von" initials.
+function hasPlausibleValues({ headerMatch, cells }) {
+  return DATE_FIELDS.includes(headerMatch.field)
+    ? cells.some(cell => /\d/.test(cell.text))
+    : cells.some(cell => cell.type !== 'number' && !YES_OR_NO.test(cell.text));
+}
+
+function getGroupHeader({ columnNumber }, groupCells) {
+  return (
+    groupCells.findLast(cell => cell.columnNumber <= columnNumber)?.text ?? ''
+  );
+}
+
+/** Returns the columns with a known header, the best candidate for each field first. */
+function rankColumns(columns, groupCells) {
+  return sortBy(
+    columns.filter(column => column.headerMatch),
+    [
+      column => !hasPlausibleValues(column),
+      column => !column.headerMatch.isExact,
+      column => Boolean(column.headerMatch.isGeneric),
+      // Beside "Name des Kindes", "Name" is a parent's.
+      column => !hasPatientWord(column.header),
+      column => !hasPatientWord(getGroupHeader(column, groupCells)),
+    ],
+  );
+}
+
+// Beside "Name", a column "Kind" that has mostly single words holds the first names.
+function getHeaderField(column, columns) {
+  const { headerMatch, header, cells } = column;
+  const hasFirstNames =
+    /^(kind|child)$/i.test(header) &&
+    columns.some(
+      other => other !== column && isNameHeaderField(other.headerMatch.field),
+    ) &&
+    columns.every(other => other.headerMatch.field !== 'firstName') &&
+    hasPlausibleValues(column) &&
+    cells.filter(cell => /[\s,]/.test(cell.text)).length * 2 < cells.length;
+  return hasFirstNames ? 'firstName' : headerMatch.field;
+}
+
+/** Returns the field of each column that has a known header, by its letter. */
+export function detectColumnFields(columns, groupCells) {
+  const matchedColumns = rankColumns(columns, groupCells);
+  const headerFields = matchedColumns.map(column =>
+    getHeaderField(column, matchedColumns),
+  );
+  const isSplitName =
+    headerFields.includes('lastName') && headerFields.includes('firstName');
+  const columnFields = {};
+  matchedColumns.forEach((column, index) => {
+    const { field } = column.headerMatch;
+    const isRedundant =
+      (headerFields.indexOf(field) < index &&
+        !REPEATABLE_FIELDS.includes(field)) ||
+      (isSplitName && COMBINED_NAME_FIELDS.includes(field));
+    if (!isRedundant) {
+      columnFields[column.letter] =
+        field === 'name' ? resolveNameField(column, headerFields) : field;
+    }
+  });
+  return columnFields;
+}
