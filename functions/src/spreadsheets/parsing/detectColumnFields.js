@@ -86,7 +86,7 @@ export function detectColumnFields(columns, groupCells) {
     headerFields.includes('lastName') && headerFields.includes('firstName');
   const columnFields = {};
   matchedColumns.forEach((column, index) => {
-    const { field } = column.headerMatch;
+    const field = headerFields[index];
     const isRedundant =
       (headerFields.indexOf(field) < index &&
         !REPEATABLE_FIELDS.includes(field)) ||
