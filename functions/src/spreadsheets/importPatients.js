@@ -89,21 +89,24 @@ function buildPatientData(patient, { admin, importId, calendar, now }) {
   });
 }
 
-async function createDocuments(db, entries) {
+async function createDocuments(db, entries, importOptions) {
   const batch = db.batch();
-  for (const [id, data] of entries) {
-    batch.create(db.doc(`patients/${id}`), data);
+  for (const [id, patient] of entries) {
+    batch.create(
+      db.doc(`patients/${id}`),
+      buildPatientData(patient, importOptions),
+    );
   }
   await batch.commit();
 }
 
-async function writePatients(db, documents) {
+async function writePatients(db, patients, importOptions) {
   // The list orders patients with the same addedAt by id, so ascending ids keep the file's order.
-  const ids = documents.map(() => randomUUID()).sort();
-  const batches = chunk(zip(ids, documents), BATCH_SIZE);
+  const ids = patients.map(() => randomUUID()).sort();
+  const batches = chunk(zip(ids, patients), BATCH_SIZE);
   for (const concurrentBatches of chunk(batches, CONCURRENT_BATCH_COUNT)) {
     const commits = concurrentBatches.map(entries =>
-      createDocuments(db, entries),
+      createDocuments(db, entries, importOptions),
     );
     // A failure must not release the import lock while other commits are pending.
     await Promise.allSettled(commits);
@@ -137,17 +140,12 @@ export async function handleImportPatients(context, input) {
       action: 'patients_imported',
       entityId: importId,
     });
-    await writePatients(
-      context.db,
-      newPatients.map(patient =>
-        buildPatientData(patient, {
-          admin,
-          importId,
-          calendar,
-          now: context.now,
-        }),
-      ),
-    );
+    await writePatients(context.db, newPatients, {
+      admin,
+      importId,
+      calendar,
+      now: context.now,
+    });
     const earlierPatients = storedPatients.filter(
       patient => patient.importId === importId,
     );

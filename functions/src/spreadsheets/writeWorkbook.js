@@ -1,3 +1,5 @@
+import { PassThrough } from 'node:stream';
+import { buffer as readStream } from 'node:stream/consumers';
 import { getWallClockDate } from '@nextword/domain/spreadsheets';
 
 const DATE_FORMATS = { en: 'dd/mm/yyyy', de: 'dd.mm.yyyy' };
@@ -71,7 +73,9 @@ function addSheet(workbook, { name, columns, rows }, { language, timeZone }) {
     row.eachCell((cell, columnNumber) => {
       cell.style = worksheet.getColumn(columnNumber).style;
     });
+    row.commit();
   }
+  worksheet.commit();
 }
 
 /**
@@ -84,11 +88,18 @@ function addSheet(workbook, { name, columns, rows }, { language, timeZone }) {
 export async function writeWorkbook(sheets, { language, timeZone }) {
   // Imported on demand, so that functions without a workbook start quickly.
   const { default: ExcelJS } = await import('exceljs');
-  const workbook = new ExcelJS.Workbook();
-  workbook.creator = 'Nextword';
+  const stream = new PassThrough();
+  // The streaming writer releases each committed row, and compresses with native zlib.
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
+    stream,
+    creator: 'Nextword',
+    lastModifiedBy: 'Nextword',
+    useSharedStrings: true,
+    useStyles: true,
+  });
   for (const sheet of sheets) {
     addSheet(workbook, sheet, { language, timeZone });
   }
-  const buffer = await workbook.xlsx.writeBuffer();
+  const [buffer] = await Promise.all([readStream(stream), workbook.commit()]);
   return buffer.toString('base64');
 }

@@ -1,5 +1,4 @@
 import pick from 'lodash/pick.js';
-import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
 import { formatDottedDate } from './dateValues.js';
 import { enforceLimit } from './limits.js';
@@ -22,7 +21,7 @@ function cleanText(text) {
 
 function convertDate(value) {
   // A serial number is a float, so 15:00 can arrive as 14:59:59.999.
-  const isoText = new Date(round(value.getTime(), -3)).toISOString();
+  const isoText = new Date(Math.round(value / 1000) * 1000).toISOString();
   const date = isoText.slice(0, 10);
   const time = isoText.slice(11, 16);
   if (time === '00:00') {
