@@ -46,7 +46,7 @@ export function ImportForm({
 
   if (isImporting) {
     return (
-      <FormLayout {...layoutProps}>
+      <FormLayout {...layoutProps} title={t('importProgress.screenTitle')}>
         <ImportProgress importId={importId} totalCount={patients.length} />
       </FormLayout>
     );
