@@ -32,8 +32,10 @@ export async function startProxy(targetPort) {
   }
 
   const server = createServer({ noDelay: true }, phoneSocket => {
+    trackSocket(phoneSockets, phoneSocket);
     if (!isReachable) {
-      phoneSocket.destroy();
+      // Node 20's first fetch never settles if its socket closes before the request is written.
+      phoneSocket.once('data', () => phoneSocket.destroy());
       return;
     }
     const emulatorSocket = connect({
@@ -41,7 +43,6 @@ export async function startProxy(targetPort) {
       port: targetPort,
       noDelay: true,
     });
-    trackSocket(phoneSockets, phoneSocket);
     trackSocket(emulatorSockets, emulatorSocket);
     forwardData(phoneSocket, emulatorSocket);
     forwardData(emulatorSocket, phoneSocket);
