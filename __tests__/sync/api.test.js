@@ -9,7 +9,8 @@ import { startWithPatient } from '../support/syncActions';
 
 const TOKEN_LIFETIME_MS = 3600000;
 
-test('a call whose token cannot be refreshed fails as a network error, not as signed out', async () => {
+/** Returns a signed-in API whose ID token has expired while Authentication is unreachable. */
+async function createApiWithExpiredToken() {
   const authProxy = await startProxy(PORTS.auth);
   registerCleanup(authProxy.close);
   const api = createApi({
@@ -24,11 +25,34 @@ test('a call whose token cannot be refreshed fails as a network error, not as si
   const expiredAt = Date.now() + TOKEN_LIFETIME_MS;
   const dateNow = jest.spyOn(Date, 'now').mockReturnValue(expiredAt);
   registerCleanup(() => dateNow.mockRestore());
+  return api;
+}
+
+test('a call whose token cannot be refreshed fails as a network error, not as signed out', async () => {
+  const api = await createApiWithExpiredToken();
 
   await expect(api.callFunction('renewToken')).rejects.toMatchObject({
     code: 'network',
   });
 });
+
+test.each([
+  ['read', api => api.runTransaction(({ get }) => get('members', 'member-1'))],
+  [
+    'commit',
+    api => api.updateDocument('members', 'member-1', { language: 'de' }),
+  ],
+])(
+  "a failed token refresh before a transaction's %s rejects without the timeout",
+  async (_stepName, startTransaction) => {
+    const api = await createApiWithExpiredToken();
+
+    await expect(startTransaction(api)).rejects.toMatchObject({
+      code: 'network',
+      cause: { code: 'auth/network-request-failed' },
+    });
+  },
+);
 
 test("a handler's rejection keeps its code", async () => {
   const { client } = await startWithPatient();

@@ -2,16 +2,17 @@ import { AppError } from '../utils/AppError';
 
 export const REQUEST_TIMEOUT_MS = 15000;
 
-// `network` stands for every failure after which the same request can still succeed.
+// After `server_busy` or `network`, the same request can still succeed.
 const ERROR_CODES = {
-  aborted: 'network',
-  'already-exists': 'network',
+  aborted: 'server_busy',
+  'already-exists': 'server_busy',
+  'failed-precondition': 'server_busy',
+  'resource-exhausted': 'server_busy',
+  // The server refused the ID token, and the SDK refreshes it for the next request.
+  unauthenticated: 'server_busy',
   cancelled: 'network',
   'deadline-exceeded': 'network',
-  'failed-precondition': 'network',
   internal: 'network',
-  'resource-exhausted': 'network',
-  unauthenticated: 'network',
   unavailable: 'network',
   unknown: 'network',
   'auth/network-request-failed': 'network',

@@ -9,7 +9,7 @@ import { predictRejection } from './predictRejection';
 import { sendMutation } from './sendMutation';
 import { confirmAccess } from './verifyAccess';
 
-const RETRYABLE_ERROR_CODES = ['network', 'unauthenticated'];
+const RETRYABLE_ERROR_CODES = ['network', 'server_busy', 'unauthenticated'];
 
 /** Returns null if the document has left the member's locations since the commit. */
 async function readBackDocument(api, { collectionName, documentId }) {
