@@ -1,4 +1,5 @@
-import { storeSignIn } from '../support/createPhone';
+import { createPhone, storeSignIn } from '../support/createPhone';
+import { registerCleanup } from '../support/registerCleanup';
 import { readServerDocument } from '../support/seedPractice';
 import { updateMemberOnServer } from '../support/serverChanges';
 import { startClient, waitForFirstSync } from '../support/startClient';
@@ -123,4 +124,40 @@ test('starting the session twice at once leaves one sync running', async () => {
   client.phone.setOnline(true);
 
   expect(resetNetwork).toHaveBeenCalledTimes(1);
+});
+
+test('start-up deletes an export that the last launch left behind', async () => {
+  const phone = await createPhone();
+  await phone.device.files.shareWorkbook({ fileName: 'list.xlsx', base64: '' });
+
+  await startClient(phone);
+
+  expect(phone.device.files.sharedFiles).toEqual([]);
+});
+
+test('start-up does not wait for the deletion of temporary files', async () => {
+  const phone = await createPhone();
+  phone.device.files.deleteTemporaryFiles = () => new Promise(() => {});
+
+  const { session } = await startClient(phone);
+
+  expect(session.store.getState().status).toBe('signedOut');
+});
+
+test.each([
+  ['files', 'deleteTemporaryFiles'],
+  ['notifications', 'cancelAll'],
+])('signing out succeeds when %s.%s fails', async (adapterName, methodName) => {
+  const { client } = await startOfflineWithPatient();
+  const { device } = client.phone;
+  jest
+    .spyOn(device[adapterName], methodName)
+    .mockRejectedValue(new Error('EIO'));
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  registerCleanup(() => warn.mockRestore());
+
+  await client.session.signOut();
+
+  expect(client.session.store.getState().status).toBe('signedOut');
+  expect([...device.secureStorage.items.keys()]).toEqual([]);
 });

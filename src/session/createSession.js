@@ -18,6 +18,10 @@ const RETAINED_TABLE_NAMES = {
   member_removed: [],
 };
 
+function logCleanupError(error) {
+  console.warn('Deleting alerts or temporary files failed', error);
+}
+
 /**
  * Decides who is signed in and runs their sync. The store's `status` is 'starting', 'failed',
  * 'signedOut', 'noPractice', 'disabled' or 'active'. Only 'active' has a `sync`.
@@ -102,9 +106,12 @@ export function createSession({ api, device }) {
     });
   }
 
-  async function deleteAlertsAndFiles() {
-    await device.notifications.cancelAll();
-    await device.files.deleteTemporaryFiles();
+  /** Never rejects, because a failure here must not leave the member signed in. */
+  function deleteAlertsAndFiles() {
+    return Promise.all([
+      device.notifications.cancelAll().catch(logCleanupError),
+      device.files.deleteTemporaryFiles().catch(logCleanupError),
+    ]);
   }
 
   async function removeAccount() {
@@ -158,9 +165,15 @@ export function createSession({ api, device }) {
     });
   }
 
+  function startSession() {
+    // An export is left behind if the app was terminated before its deletion timer fired.
+    device.files.deleteTemporaryFiles().catch(logCleanupError);
+    return restart();
+  }
+
   return {
     store,
-    start: () => restart(),
+    start: startSession,
     stop: () => enqueueTransition(stopSync),
     signInWith,
     signOut,

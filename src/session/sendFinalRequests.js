@@ -15,7 +15,7 @@ export async function sendFinalRequests(api, { memberId, tables }) {
   }
 
   await Promise.allSettled([
-    // The next sign-in replaces a leftover token.
+    // The next sign-in reuses a leftover token.
     api.updateDocument('members', memberId, { pushToken: null }),
     ...[...tables.readLogs.values()].map(sendReadLog),
   ]);
