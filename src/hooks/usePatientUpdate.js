@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from './useAsyncAction';
 import { useSaveFeedback } from './useSaveFeedback';
 import { useDocument, useSync } from './useSync';
-import { useToast } from './useToast';
 
 /**
  * Returns `[save, isSaving]` for a sheet that changes `patient`: `save(fields, successMessage)`.
@@ -14,7 +13,6 @@ export function usePatientUpdate(patient, onSaved) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sync = useSync();
-  const toast = useToast();
   const showSaveFeedback = useSaveFeedback();
   const therapist = useDocument('therapists', patient.therapistId);
 
@@ -38,14 +36,10 @@ export function usePatientUpdate(patient, onSaved) {
     const result = await sync.updateDocument('patients', patient, fields, {
       waitForServer: true,
     });
-    if (result.status !== 'conflict' && isSlotFreedBy(fields)) {
-      toast.showSuccess(successMessage, {
-        label: t('fillSlot.offer'),
-        onPress: openFreedSlot,
-      });
-    } else {
-      showSaveFeedback(result, successMessage);
-    }
+    const action = isSlotFreedBy(fields)
+      ? { label: t('fillSlot.offer'), onPress: openFreedSlot }
+      : undefined;
+    showSaveFeedback(result, successMessage, action);
     await onSaved(result);
   });
 }
