@@ -144,6 +144,19 @@ test('a state change that is no longer legal says so and cannot be reapplied', a
   expect(app.queryByRole('button', { name: 'Reapply' })).toBeNull();
 });
 
+test('a change that no field can correct offers to open the patient', async () => {
+  const { app } = await openPatientConflict(
+    { state: 'place_found', therapistId: 'therapist-1', placedAt: Date.now() },
+    { state: 'archived', archivedAt: Date.now(), archiveReason: 'withdrew' },
+  );
+
+  await app.press('Open patient');
+
+  expect(
+    await app.findByRole('button', { name: /^Restore/ }),
+  ).toBeOnTheScreen();
+});
+
 test('a new patient whose location was archived can be sent to another one', async () => {
   const practice = await seedPractice();
   const north = await practice.addLocation({ name: 'North' });

@@ -6,8 +6,12 @@ import { useSelector, useSync } from '../../hooks/useSync';
 import { useToast } from '../../hooks/useToast';
 import { selectIsOffline } from '../../store/syncSelectors';
 import { Button, OptionSheet } from '../ui';
+import { OpenPatientButton } from './OpenPatientButton';
 
-/** Asks for a correction first if `errorCode` has one, and is absent if it has none. */
+/**
+ * With an `errorCode`, asks for the field that resolves it. If no field does, the cause is in the
+ * patient's record, so the button opens that.
+ */
 export function ReapplyButton({ reviewItem, errorCode }) {
   const { t } = useTranslation();
   const sync = useSync();
@@ -33,7 +37,7 @@ export function ReapplyButton({ reviewItem, errorCode }) {
     );
   }
   if (!correction) {
-    return null;
+    return <OpenPatientButton patientId={reviewItem.patientId} />;
   }
   const { fieldName, options } = correction;
   const label = t(`review.corrections.${fieldName}`);
