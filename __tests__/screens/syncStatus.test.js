@@ -3,7 +3,7 @@ import { createSignedInPhone } from '../support/createPhone';
 import { openPatient } from '../support/patientActions';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 import { seedPractice } from '../support/seedPractice';
-import { updateOnServer } from '../support/serverChanges';
+import { updateMemberOnServer, updateOnServer } from '../support/serverChanges';
 
 async function renderWithPatient() {
   const practice = await seedPractice();
@@ -37,6 +37,17 @@ test('the Offline bar appears when the phone has a network but no server', async
   app.phone.setServerReachable(false);
 
   expect(await app.findByText('Offline')).toBeOnTheScreen();
+});
+
+test('a server that denies the listeners shows Sync paused instead of Offline', async () => {
+  const { practice, app } = await renderWithPatient();
+  app.phone.setOnline(false);
+  await updateMemberOnServer(practice.admin, { authUserId: 'other-user' });
+
+  app.phone.setOnline(true);
+
+  expect(await app.findByText('Sync paused')).toBeOnTheScreen();
+  expect(app.queryByText('Offline')).toBeNull();
 });
 
 test('a full disk while syncing asks for storage instead of saying Offline', async () => {
