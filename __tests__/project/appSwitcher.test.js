@@ -1,9 +1,12 @@
 // The iOS cover fails silently if one of these preconditions is lost. Nothing is compiled.
 import { readFileSync } from 'node:fs';
 
-test('iOS has no scene manifest, with which applicationWillResignActive is not called', () => {
-  expect(readFileSync('ios/Nextword/Info.plist', 'utf8')).not.toContain(
-    'UIApplicationSceneManifest',
+test('the scene manifest names the delegate that adds the cover', () => {
+  expect(readFileSync('ios/Nextword/Info.plist', 'utf8')).toContain(
+    '<string>$(PRODUCT_MODULE_NAME).SceneDelegate</string>',
+  );
+  expect(readFileSync('ios/Nextword/SceneDelegate.swift', 'utf8')).toMatch(
+    /class SceneDelegate:.*func sceneWillResignActive\(/s,
   );
 });
 

@@ -60,9 +60,16 @@ test.each(LANGUAGES)('both projects support the language %s', language => {
   expect(readText(XCODE_PROJECT_PATH)).toContain(
     `${language}.lproj/InfoPlist.strings`,
   );
+});
+
+// App Store Connect rejects a binary that links a protected API without its usage description.
+test.each([
+  'Info.plist',
+  ...LANGUAGES.map(language => `${language}.lproj/InfoPlist.strings`),
+])('%s describes the use of each linked protected API', fileName => {
   expect(
-    readText(`${IOS_DIRECTORY}/${language}.lproj/InfoPlist.strings`),
-  ).toContain('NSFaceIDUsageDescription');
+    findCaptures(`${IOS_DIRECTORY}/${fileName}`, /NS(\w+)UsageDescription/g),
+  ).toEqual(['FaceID', 'PhotoLibrary']);
 });
 
 test("the Android manifest keeps or removes each permission of a library's source manifest", () => {
