@@ -57,7 +57,7 @@ export async function openPreview(
   );
   page.on('pageerror', error => consoleErrors.push(error.stack));
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await page.goto(PREVIEW_URL, { timeout: LOAD_TIMEOUT_MS });
+  await page.goto(`${PREVIEW_URL}app.html`, { timeout: LOAD_TIMEOUT_MS });
   if (fontScale !== 1) {
     await page.evaluate(
       `import('/scaleText.js').then(({ scaleText }) => scaleText(${fontScale}))`,

@@ -2,7 +2,7 @@ import { INVITE_APP_URL } from '@nextword/domain/invites';
 import { useEffect, useState } from 'react';
 
 const POLL_INTERVAL_MS = 1000;
-const MESSAGE_COUNT = 3;
+const MESSAGE_COUNT = 6;
 
 export function InboxSection({ device }) {
   const [messages, setMessages] = useState([]);

@@ -5,11 +5,11 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Nextword preview</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./index.css" />
   </head>
   <body>
-    <main id="app"></main>
+    <!-- The frame gives the app a window of a phone's size. -->
+    <iframe title="Nextword" src="/app.html"></iframe>
     <aside id="panel"></aside>
-    <script type="module" src="./main.js"></script>
   </body>
 </html>

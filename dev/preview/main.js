@@ -22,4 +22,9 @@ window.previewDevice = device;
 createRoot(document.getElementById('app')).render(
   <App api={api} device={device} />,
 );
-createRoot(document.getElementById('panel')).render(<Panel device={device} />);
+
+// index.html shows this page in a frame, beside the panel. Tests and screenshots open it alone.
+const panelElement = window.parent.document.getElementById('panel');
+if (panelElement) {
+  createRoot(panelElement).render(<Panel device={device} />);
+}
