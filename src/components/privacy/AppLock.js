@@ -7,6 +7,7 @@ import { createAppLock } from '../../session/createAppLock';
 import { useColors } from '../../theme';
 import { BusyIndicator } from '../app/BusyIndicator';
 import { Column, OverlayHost } from '../ui';
+import { ToastPauseContext } from '../ui/ToastHost';
 import { UnlockPrompt } from './UnlockPrompt';
 
 /** Covers its children while the app is locked. They stay mounted, so open forms keep their input. */
@@ -29,7 +30,7 @@ export function AppLock({ children }) {
         aria-hidden={isCovered}
         style={isCovered && styles.hidden}
       >
-        {children}
+        <ToastPauseContext value={isCovered}>{children}</ToastPauseContext>
       </Column>
       {isCovered && (
         <View

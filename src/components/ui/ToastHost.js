@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
@@ -10,12 +10,16 @@ const LONG_DURATION_MS = 8000;
 /** Provides `showToast({ message, tone, action })`. */
 export const ToastContext = createContext(null);
 
+/** While true, a toast is not announced and does not time out. */
+export const ToastPauseContext = createContext(false);
+
 export function ToastHost({ children }) {
   const insets = useSafeAreaInsets();
+  const isPaused = useContext(ToastPauseContext);
   const [toast, setToast] = useState(null);
 
   useEffect(() => {
-    if (!toast) {
+    if (!toast || isPaused) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -25,7 +29,7 @@ export function ToastHost({ children }) {
       isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isPaused]);
 
   return (
     <ToastContext value={setToast}>
