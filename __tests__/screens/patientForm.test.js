@@ -193,3 +193,21 @@ test('an edit changes only the edited field', async () => {
     lastMutationId: expect.any(String),
   });
 });
+
+test('an imported patient without a diagnosis can be edited', async () => {
+  const patient = await practice.addPatient({
+    diagnosis: '',
+    importId: 'import-1',
+  });
+  const app = await renderSignedInApp(practice.admin);
+  await openPatient(app, 'Mia Müller');
+
+  await app.press('Edit patient');
+  await app.fill('Phone', '0711 123');
+  await app.press('Save patient');
+  await app.findByText('Changes saved');
+
+  expect(await readServerDocument('patients', patient.id)).toMatchObject({
+    phone: '0711 123',
+  });
+});

@@ -45,8 +45,12 @@ export function usePatientForm(patient) {
   const { today, timeZone } = useCalendar();
   const member = useSelector(selectMember);
   const defaultLocationId = useSelector(selectDefaultLocationId);
-  const schema = useMemo(() => createPatientSchema(today), [today]);
   const [basePatient] = useState(patient);
+  const isDiagnosisOptional = basePatient?.diagnosis === '';
+  const schema = useMemo(
+    () => createPatientSchema(today, { isDiagnosisOptional }),
+    [today, isDiagnosisOptional],
+  );
 
   function addPatient(values) {
     const fields = buildNewPatientFields(values, {

@@ -18,16 +18,21 @@ import {
 import { WAITING_STATE_FIELDS } from './patientStates.js';
 import { SLOTS } from './slots.js';
 
-/** Returns the schema of the patient form. */
-export function createPatientSchema(today) {
+/** Returns the schema of the patient form. Only an imported patient can lack a diagnosis. */
+export function createPatientSchema(
+  today,
+  { isDiagnosisOptional = false } = {},
+) {
   return z.object({
     firstName: createRequiredTextSchema('validation.firstNameRequired'),
     lastName: createRequiredTextSchema('validation.lastNameRequired'),
     birthDate: createOptionalSchema(createPastDateSchema(today)),
-    diagnosis: createRequiredTextSchema(
-      'validation.diagnosisRequired',
-      MAX_DIAGNOSIS_LENGTH,
-    ),
+    diagnosis: isDiagnosisOptional
+      ? createTextSchema(MAX_DIAGNOSIS_LENGTH)
+      : createRequiredTextSchema(
+          'validation.diagnosisRequired',
+          MAX_DIAGNOSIS_LENGTH,
+        ),
     diagnosisGroup: z.enum(DIAGNOSIS_GROUPS).nullable(),
     priority: z.enum(PRIORITIES),
     preferredSlots: z.array(z.enum(SLOTS)),
