@@ -13,3 +13,7 @@ globalThis.fetch = (url, options) =>
 
 // A connection's AbortSignal has one listener per Firestore listener. Node warns above 10.
 setMaxListeners(100);
+
+// The timeout of a request that a test abandoned must not keep the worker process alive.
+const nodeSetTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (...args) => nodeSetTimeout(...args).unref();
