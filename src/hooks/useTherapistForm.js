@@ -20,7 +20,7 @@ function buildFormValues(therapist = {}, defaultLocationId) {
 }
 
 /** Returns the form that edits `therapist`, or that adds a therapist if it is undefined. */
-export function useTherapistForm(therapist) {
+export function useTherapistForm(therapist, initialLocationId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sync = useSync();
@@ -47,7 +47,10 @@ export function useTherapistForm(therapist) {
 
   return useSaveForm({
     schema: therapistSchema,
-    defaultValues: buildFormValues(baseTherapist, defaultLocationId),
+    defaultValues: buildFormValues(
+      baseTherapist,
+      initialLocationId ?? defaultLocationId,
+    ),
     save: baseTherapist ? updateTherapist : addTherapist,
     onSaved(result) {
       showSaveFeedback(

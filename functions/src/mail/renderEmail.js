@@ -51,7 +51,7 @@ export function renderEmail({
     text: lines.filter(Boolean).join('\n\n'),
     html: `<!doctype html>
 <html lang="${language}">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escapeHtml(heading)}</title></head>
 <body style="${STYLES.body}"><div style="${STYLES.card}">
 ${elements.filter(Boolean).join('\n')}
 </div></body>

@@ -67,7 +67,10 @@ export function AssignTherapistSheet({ patient, onClose }) {
       onClose={onClose}
     >
       {capacities.length === 0 && (
-        <NoTherapistsMessage title={t('assignTherapist.noneTitle')} />
+        <NoTherapistsMessage
+          locationId={patient.locationId}
+          title={t('assignTherapist.noneTitle')}
+        />
       )}
       <TherapistOptionList
         capacities={capacities}

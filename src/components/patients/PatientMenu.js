@@ -33,7 +33,7 @@ export function PatientMenu({ patient, onChangeState }) {
     {
       icon: 'history',
       label: t('patientMenu.accessHistory'),
-      onPress: () => navigation.push('AuditLog', { patientId }),
+      onPress: () => navigation.navigate('AuditLog', { patientId }),
     },
     {
       icon: 'delete-outline',

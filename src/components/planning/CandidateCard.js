@@ -52,7 +52,7 @@ export function CandidateCard({
           patient.diagnosis,
         )}
         onPress={() =>
-          navigation.push('PatientDetail', { patientId: patient.id })
+          navigation.navigate('PatientDetail', { patientId: patient.id })
         }
       />
       <CandidateBadges patient={patient} therapist={therapist} />

@@ -28,6 +28,7 @@ export function LocationCapacity({ location }) {
         </Card>
       ) : (
         <NoTherapistsMessage
+          locationId={location.id}
           title={t('capacityPlanning.noTherapists', { name: location.name })}
         />
       )}

@@ -39,7 +39,7 @@ export function DuePatientRow({ patient, selected, onToggle }) {
           icon="chevron-right"
           label={t('retention.openPatient', { name })}
           onPress={() =>
-            navigation.push('PatientDetail', { patientId: patient.id })
+            navigation.navigate('PatientDetail', { patientId: patient.id })
           }
         />
       </Row>

@@ -26,7 +26,7 @@ export function AssignedPatientList({ therapistId }) {
           describePatient(t, patient, today),
         )}
         onPress={() =>
-          navigation.push('PatientDetail', { patientId: patient.id })
+          navigation.navigate('PatientDetail', { patientId: patient.id })
         }
       />
     );

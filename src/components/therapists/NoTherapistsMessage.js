@@ -4,7 +4,7 @@ import { useSelector } from '../../hooks/useSync';
 import { selectIsAdmin } from '../../store/practiceSelectors';
 import { Button, StatusMessage } from '../ui';
 
-export function NoTherapistsMessage({ title }) {
+export function NoTherapistsMessage({ title, locationId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useSelector(selectIsAdmin);
@@ -20,7 +20,7 @@ export function NoTherapistsMessage({ title }) {
         <Button
           icon="plus"
           label={t('noTherapists.add')}
-          onPress={() => navigation.navigate('TherapistForm')}
+          onPress={() => navigation.navigate('TherapistForm', { locationId })}
         />
       )}
     </StatusMessage>

@@ -14,14 +14,14 @@ import { useTherapistForm } from '../../hooks/useTherapistForm';
 import { selectActiveMembers } from '../../store/practiceSelectors';
 import { selectAssignedPatients } from '../../store/therapistSelectors';
 
-/** Edits the therapist of the route parameter `therapistId`, or adds one. */
+/** Edits the therapist of the route parameter `therapistId`, or adds one at `locationId`. */
 export function TherapistFormScreen({ route }) {
   const therapistId = route.params?.therapistId;
   const { t } = useTranslation();
   const therapist = useDocument('therapists', therapistId);
   const assignedPatients = useSelector(selectAssignedPatients, therapistId);
   const members = useSelector(selectActiveMembers);
-  const form = useTherapistForm(therapist);
+  const form = useTherapistForm(therapist, route.params?.locationId);
 
   const title = t(
     therapistId ? 'therapistForm.editTitle' : 'therapistForm.addTitle',
