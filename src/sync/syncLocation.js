@@ -4,7 +4,7 @@ import { startListener } from './startListener';
 
 const PAGE_SIZE = 200;
 
-// Commits can arrive out of timestamp order, so a listener starts this far before its cursor.
+// Commits can arrive out of timestamp order, by up to this much.
 const CURSOR_OVERLAP_MS = MINUTE_MS;
 
 function getCursor(tables, { locationId, collectionName }) {
@@ -14,6 +14,8 @@ function getCursor(tables, { locationId, collectionName }) {
       id,
       locationId,
       updatedAt: 0,
+      // A server time before the start of the last query that returned every document.
+      queriedAt: 0,
       pageToken: null,
       isDownloaded: false,
     }
@@ -37,7 +39,14 @@ function storeDocuments(draft, source, documents, cursorFields) {
   putIfChanged(draft, 'cursors', { ...cursor, ...cursorFields, updatedAt });
 }
 
-async function syncCollection(connection, source) {
+/** Once a query has covered the overlap, it is not read again. It can hold a whole import. */
+function getListenerStart({ updatedAt, queriedAt }) {
+  return queriedAt > updatedAt + CURSOR_OVERLAP_MS
+    ? updatedAt + 1
+    : updatedAt - CURSOR_OVERLAP_MS;
+}
+
+async function syncCollection(connection, source, queriedAt) {
   const { api, localData, member, signal, writeSnapshot } = connection;
   const { locationId, collectionName } = source;
   const filters = [
@@ -47,27 +56,25 @@ async function syncCollection(connection, source) {
   const readCursor = () => getCursor(localData.store.getState().tables, source);
 
   while (!readCursor().isDownloaded && !signal.aborted) {
+    const { pageToken } = readCursor();
     const { documents, nextPageToken } = await api.getPage(
       { collectionName, filters },
       {
         timestampField: 'updatedAt',
         pageSize: PAGE_SIZE,
-        pageToken: readCursor().pageToken,
+        pageToken,
       },
     );
     await writeSnapshot(draft =>
       storeDocuments(draft, source, documents, {
+        ...(pageToken === null && { queriedAt }),
         pageToken: nextPageToken,
         isDownloaded: !nextPageToken,
       }),
     );
   }
 
-  const cursorFilter = [
-    'updatedAt',
-    '>=',
-    readCursor().updatedAt - CURSOR_OVERLAP_MS,
-  ];
+  const cursorFilter = ['updatedAt', '>=', getListenerStart(readCursor())];
   await startListener(
     connection,
     callbacks =>
@@ -75,15 +82,18 @@ async function syncCollection(connection, source) {
         { collectionName, filters: [...filters, cursorFilter] },
         callbacks,
       ),
-    (draft, documents) => storeDocuments(draft, source, documents),
+    (draft, documents) =>
+      storeDocuments(draft, source, documents, { queriedAt }),
   );
 }
 
 /** Downloads a location page by page the first time, and then listens to its changes. */
-export function syncLocation(connection, locationId) {
-  return Promise.all(
+export async function syncLocation(connection, locationId) {
+  // The phone's clock can be wrong. The ID token's issue time is a server time that has passed.
+  const { iat } = await connection.api.getClaims();
+  await Promise.all(
     LOCATION_COLLECTIONS.map(collectionName =>
-      syncCollection(connection, { locationId, collectionName }),
+      syncCollection(connection, { locationId, collectionName }, iat * 1000),
     ),
   );
 }

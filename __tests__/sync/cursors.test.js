@@ -1,0 +1,52 @@
+import { HOUR_MS } from '@nextword/domain/dates';
+import { selectPreference } from '../../src/store/practiceSelectors';
+import { createSignedInPhone } from '../support/createPhone';
+import { seedPractice } from '../support/seedPractice';
+import { startClient } from '../support/startClient';
+import { waitUntil } from '../support/waitUntil';
+
+/** Runs the app until it has caught up, and resolves with the ids that its listeners received. */
+async function syncOnce(phone) {
+  const api = phone.createApi();
+  const receivedIds = [];
+  const client = await startClient(phone, {
+    ...api,
+    listenToChanges: (querySpec, callbacks) =>
+      api.listenToChanges(querySpec, {
+        ...callbacks,
+        onData(documents) {
+          receivedIds.push(...documents.map(({ id }) => id));
+          callbacks.onData(documents);
+        },
+      }),
+  });
+  const getSyncTime = () => client.select(selectPreference, 'lastSyncedAt');
+  const previousSyncTime = getSyncTime();
+  await waitUntil(() => getSyncTime() !== previousSyncTime);
+  await client.stop();
+  return receivedIds;
+}
+
+let practice;
+let phone;
+
+beforeEach(async () => {
+  practice = await seedPractice();
+  phone = await createSignedInPhone(practice.admin);
+});
+
+test('a listener does not read the documents of the first sync again', async () => {
+  await practice.addPatient({ updatedAt: Date.now() - HOUR_MS });
+
+  expect(await syncOnce(phone)).toEqual([]);
+});
+
+test('a launch does not read the changes that the previous launch caught up with', async () => {
+  await syncOnce(phone);
+  const patient = await practice.addPatient({
+    updatedAt: Date.now() - HOUR_MS,
+  });
+
+  expect(await syncOnce(phone)).toEqual([patient.id]);
+  expect(await syncOnce(phone)).toEqual([]);
+});
