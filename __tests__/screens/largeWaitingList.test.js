@@ -58,3 +58,12 @@ test('editing a patient renders only that row again', async () => {
 
   expect(getRenderedPatientIds()).toEqual([waitingPatients[4].id]);
 });
+
+test('a row with an unsent edit does not render again when another patient is edited', async () => {
+  await renamePatient(waitingPatients[4], 'First');
+  describePatient.mockClear();
+
+  await renamePatient(waitingPatients[5], 'Second');
+
+  expect(getRenderedPatientIds()).toEqual([waitingPatients[5].id]);
+});

@@ -1,7 +1,7 @@
 // Screens see cached documents with the queued mutations applied on top.
-import isEqual from 'lodash/isEqual';
 import { createSelector } from 'reselect';
 import { applyMutations } from '../sync/mutations';
+import { KEEP_EQUAL_LIST } from './keepEqualList';
 
 function createDocumentMapSelector(collectionName) {
   // The result keeps its identity when only another collection's mutations change.
@@ -11,7 +11,7 @@ function createDocumentMapSelector(collectionName) {
       [...mutations.values()].filter(
         mutation => mutation.collectionName === collectionName,
       ),
-    { memoizeOptions: { resultEqualityCheck: isEqual } },
+    KEEP_EQUAL_LIST,
   );
   return createSelector(
     [state => state.tables[collectionName], selectMutations],

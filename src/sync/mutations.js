@@ -1,5 +1,6 @@
 // A mutation is one queued edit. Its `type` is 'create', 'update' or 'move'.
 import { PATIENT_CHILD_COLLECTIONS } from '@nextword/domain/tombstones';
+import { weakMapMemoize } from 'reselect';
 
 /** Returns the ids of the last write and of the unsent ones in this copy of a document. */
 export function getMutationIds({ lastMutationId, unsentMutationIds = [] }) {
@@ -38,22 +39,26 @@ export function buildMutation({
   };
 }
 
+// Memoized, so that the row of an unsent document does not render again on each other edit.
+const applyMutation = weakMapMemoize(
+  ({ id, documentId, fields }, document) => ({
+    ...document,
+    ...fields,
+    id: documentId,
+    unsentMutationIds: [...(document?.unsentMutationIds ?? []), id],
+  }),
+);
+
 /** Returns the cached `documents` of a collection with its queued `mutations` applied. */
 export function applyMutations(documents, mutations) {
   if (mutations.length === 0) {
     return documents;
   }
   const result = new Map(documents);
-  for (const { id, type, documentId, fields } of mutations) {
-    const document = result.get(documentId);
-    if (document || type === 'create') {
-      const unsentMutationIds = [...(document?.unsentMutationIds ?? []), id];
-      result.set(documentId, {
-        ...document,
-        ...fields,
-        id: documentId,
-        unsentMutationIds,
-      });
+  for (const mutation of mutations) {
+    const document = result.get(mutation.documentId);
+    if (document || mutation.type === 'create') {
+      result.set(mutation.documentId, applyMutation(mutation, document));
     }
   }
   return result;
