@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import { memoizeByValue } from './memoize.js';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
@@ -14,14 +15,18 @@ const LETTER_REPLACEMENTS = {
 };
 const UMLAUT_EXPANSIONS = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
-/** Lower-cases `text` and removes accents: "Müller" becomes "muller". */
-export function foldText(text) {
-  return text
-    .toLowerCase()
+// Unicode normalisation is slow, so it runs once per distinct character.
+const foldCharacter = memoizeByValue(character =>
+  character
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(/[ßøłđıæœ]/g, letter => LETTER_REPLACEMENTS[letter])
-    .replace(/[‘’´`]/g, "'");
+    .replace(/[‘’´`]/g, "'"),
+);
+
+/** Lower-cases `text` and removes accents: "Müller" becomes "muller". */
+export function foldText(text) {
+  return text.toLowerCase().replace(/[`\u0080-\uffff]/g, foldCharacter);
 }
 
 /** Like foldText, but with the German spelling of umlauts: "Müller" becomes "mueller". */
