@@ -1,5 +1,6 @@
 import {
   countPatientsByPrescriptionStatus,
+  createStatusGetter,
   filterSuggestions,
   getPrescriptionStatus,
   isPrescriptionNeeded,
@@ -94,8 +95,7 @@ test('each patient is counted once, under their worst status', () => {
   expect(
     countPatientsByPrescriptionStatus(
       patients,
-      prescriptionsByPatientId,
-      CALENDAR,
+      createStatusGetter(prescriptionsByPatientId, CALENDAR),
     ),
   ).toEqual({ valid: 0, expiring: 1, expired: 1 });
 });

@@ -1,10 +1,8 @@
 // Each selector takes (state, locationId, sortOrder, filter).
-import { getWorstPrescriptionStatus } from '@nextword/domain/prescriptions';
 import { searchPatients } from '@nextword/domain/search';
 import { createSelector } from 'reselect';
-import { selectPrescriptionsByPatientId } from './documentSelectors';
 import { selectSortedPatients } from './patientSelectors';
-import { selectCalendar } from './practiceSelectors';
+import { selectPrescriptionStatusGetter } from './prescriptionSelectors';
 
 /** An empty list in a filter matches everyone. */
 export const DEFAULT_FILTER = {
@@ -20,16 +18,9 @@ const selectFilteredPatients = createSelector(
       selectSortedPatients(state, locationId, filter.tab, sortOrder),
     (state, locationId, sortOrder, filter) => filter.priorities,
     (state, locationId, sortOrder, filter) => filter.prescriptionStatuses,
-    state => selectPrescriptionsByPatientId(state),
-    state => selectCalendar(state),
+    state => selectPrescriptionStatusGetter(state),
   ],
-  (
-    sortedPatients,
-    priorities,
-    prescriptionStatuses,
-    prescriptionsByPatientId,
-    calendar,
-  ) => {
+  (sortedPatients, priorities, prescriptionStatuses, getStatus) => {
     let patients = sortedPatients;
     if (priorities.length > 0) {
       patients = patients.filter(patient =>
@@ -38,13 +29,7 @@ const selectFilteredPatients = createSelector(
     }
     if (prescriptionStatuses.length > 0) {
       patients = patients.filter(patient =>
-        prescriptionStatuses.includes(
-          getWorstPrescriptionStatus(
-            patient,
-            prescriptionsByPatientId,
-            calendar,
-          ),
-        ),
+        prescriptionStatuses.includes(getStatus(patient)),
       );
     }
     return patients;

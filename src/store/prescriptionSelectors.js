@@ -1,5 +1,6 @@
 import {
   countPatientsByPrescriptionStatus,
+  createStatusGetter,
   isPrescriptionOpen,
   listUsedValues,
   sortPrescriptions,
@@ -25,9 +26,14 @@ export const selectOpenPrescriptions = createSelector(
   prescriptions => prescriptions.filter(isPrescriptionOpen),
 );
 
+export const selectPrescriptionStatusGetter = createSelector(
+  [selectPrescriptionsByPatientId, selectCalendar],
+  createStatusGetter,
+);
+
 /** (state, locationId): the number of patients per worst status. */
 export const selectPrescriptionStatusCounts = createSelector(
-  [selectLocationPatients, selectPrescriptionsByPatientId, selectCalendar],
+  [selectLocationPatients, selectPrescriptionStatusGetter],
   countPatientsByPrescriptionStatus,
 );
 

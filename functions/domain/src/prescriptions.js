@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import { countDaysBetween } from './dates.js';
+import { memoizeByObject } from './memoize.js';
 import { isArchived } from './patientStates.js';
 import { foldText } from './text.js';
 
@@ -37,17 +38,15 @@ function findWorstPrescription(patient, prescriptions) {
     : prescriptions.reduce(chooseWorsePrescription, null);
 }
 
-/** Returns the status of the patient's worst open prescription, or null. */
-export function getWorstPrescriptionStatus(
-  patient,
-  prescriptionsByPatientId,
-  calendar,
-) {
-  const worst = findWorstPrescription(
-    patient,
-    prescriptionsByPatientId.get(patient.id) ?? [],
-  );
-  return worst && getPrescriptionStatus(worst, calendar);
+/** Returns a cached `getStatus(patient)`: the status of their worst open prescription, or null. */
+export function createStatusGetter(prescriptionsByPatientId, calendar) {
+  return memoizeByObject(patient => {
+    const worst = findWorstPrescription(
+      patient,
+      prescriptionsByPatientId.get(patient.id) ?? [],
+    );
+    return worst && getPrescriptionStatus(worst, calendar);
+  });
 }
 
 /** Returns `{ status, remainingDays }` of the patient's worst open prescription, or null. */
@@ -79,18 +78,10 @@ export function isPrescriptionNeeded(patient, prescriptions, today) {
 }
 
 /** Counts patients by their worst status, as the waiting list's filter selects them. */
-export function countPatientsByPrescriptionStatus(
-  patients,
-  prescriptionsByPatientId,
-  calendar,
-) {
+export function countPatientsByPrescriptionStatus(patients, getStatus) {
   const counts = { valid: 0, expiring: 0, expired: 0 };
   patients.forEach(patient => {
-    const status = getWorstPrescriptionStatus(
-      patient,
-      prescriptionsByPatientId,
-      calendar,
-    );
+    const status = getStatus(patient);
     if (status) {
       counts[status] += 1;
     }
