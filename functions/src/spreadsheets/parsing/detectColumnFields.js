@@ -4,6 +4,8 @@ import {
   hasNameFields,
   REPEATABLE_FIELDS,
 } from '@nextword/domain/importMapping';
+import difference from 'lodash/difference.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { hasPatientWord, isNameHeaderField } from './headerNames.js';
 
@@ -76,9 +78,34 @@ function getHeaderField(column, columns) {
   return hasFirstNames ? 'firstName' : headerMatch.field;
 }
 
+/**
+ * Two lists side by side repeat a name header and a header of its details. The second list is left
+ * out, because its values belong to other patients.
+ */
+function getFirstListColumns(columns) {
+  const headers = columns.map(column => column.header.toLowerCase());
+  const repeatedColumns = columns.filter(
+    (column, index) =>
+      column.headerMatch && headers.indexOf(headers[index]) < index,
+  );
+  const [nameColumns, detailColumns] = partition(repeatedColumns, column =>
+    isNameHeaderField(column.headerMatch.field),
+  );
+  // A parent's columns beside the child's repeat at most the name and the birth date.
+  const hasSecondList =
+    nameColumns.length > 0 &&
+    detailColumns.some(column => column.headerMatch.field !== 'birthDate');
+  return hasSecondList
+    ? difference(
+        columns.slice(0, columns.indexOf(nameColumns[0])),
+        repeatedColumns,
+      )
+    : columns;
+}
+
 /** Returns the field of each column that has a known header, by its letter. */
 export function detectColumnFields(columns, groupCells) {
-  const matchedColumns = rankColumns(columns, groupCells);
+  const matchedColumns = rankColumns(getFirstListColumns(columns), groupCells);
   const headerFields = matchedColumns.map(column =>
     getHeaderField(column, matchedColumns),
   );
