@@ -5,6 +5,9 @@ import { buildPatient } from '../seed/documentBuilders.js';
 import { writeDocuments } from '../seed/writeDocuments.js';
 import { db } from '../services/adminSdk.js';
 
+// The dashboard opens after one location, but the bar has a sync time only after all of them.
+const FIRST_SYNC_DURATION_MS = 3000;
+
 const PATIENT_NAMES = [
   ['Ida', 'Lindqvist'],
   ['Maximiliane-Charlotte', 'von Hohenberg-Ried'],
@@ -38,6 +41,7 @@ async function signInWithPatients(preview) {
       demoPatients.push(...patients);
     },
   });
+  await preview.page.waitForTimeout(FIRST_SYNC_DURATION_MS);
   return { ...documents, patients };
 }
 
