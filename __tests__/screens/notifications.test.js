@@ -108,7 +108,7 @@ test('an urgent patient added while the app was closed is displayed at launch, a
   await app.findByRole('heading', { name: 'Karl Müller' });
 });
 
-test('a waiting message is displayed after a sign-out on another phone cleared the token', async () => {
+test('a waiting message is displayed after the token was cleared', async () => {
   await addReminder();
   const firstLaunch = await renderSignedInApp(practice.admin);
   await waitForPushToken(practice.admin);
@@ -147,18 +147,27 @@ test('the app registers a new token after the gateway refused the old one', asyn
   expect(await waitForPushToken(member)).not.toBe('foreign');
 });
 
-test('signing out cancels the alerts and clears the token', async () => {
-  await addReminder();
-  const app = await renderSignedInApp(practice.admin);
-  await Promise.all([waitForTrigger(app), waitForPushToken(practice.admin)]);
-  await openSettings(app);
+describe('signing out', () => {
+  let app;
 
-  await app.press('Sign out');
-  await app.press('Sign out now');
-  await app.findByLabelText('Work e-mail');
+  beforeEach(async () => {
+    await addReminder();
+    app = await renderSignedInApp(practice.admin);
+    await Promise.all([waitForTrigger(app), waitForPushToken(practice.admin)]);
+    await openSettings(app);
 
-  expect(getNotificationState(app).scheduled).toEqual([]);
-  expect(await readServerDocument('members', practice.admin.id)).toMatchObject({
-    pushToken: null,
+    await app.press('Sign out');
+    await app.press('Sign out now');
+    await app.findByLabelText('Work e-mail');
+  });
+
+  test('cancels the alerts', () => {
+    expect(getNotificationState(app).scheduled).toEqual([]);
+  });
+
+  test("keeps the token that the member's other phones use", async () => {
+    expect(
+      await readServerDocument('members', practice.admin.id),
+    ).toMatchObject({ pushToken: expect.any(String) });
   });
 });

@@ -9,8 +9,10 @@ export function InboxSection({ device }) {
 
   useEffect(() => {
     const timer = setInterval(async () => {
-      const response = await fetch('/inbox');
-      setMessages(await response.json());
+      if (navigator.onLine) {
+        const response = await fetch('/inbox');
+        setMessages(await response.json());
+      }
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);

@@ -1,3 +1,4 @@
+import { redactError } from '@nextword/domain/redactError';
 import { getReactNativePersistence } from 'firebase/auth';
 
 const READ_RETRY_DELAY_MS = 1000;
@@ -21,7 +22,7 @@ export function createAuthPersistence(secureStorage) {
       await secureStorage.setItem(key, value);
     } catch (error) {
       // The refresh token of the stored session stays valid.
-      console.warn('Storing the Firebase session failed', error);
+      console.warn('Storing the Firebase session failed', redactError(error));
     }
   }
 

@@ -1,3 +1,4 @@
+import { redactError } from '@nextword/domain/redactError';
 import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToastContext } from '../components/ui/ToastHost';
@@ -16,7 +17,7 @@ export function useToast() {
         showToast({ tone: 'warning', message, action }),
       showError(error) {
         if (!(error instanceof AppError)) {
-          console.error(error);
+          console.error(redactError(error));
         }
         showToast({
           tone: 'error',

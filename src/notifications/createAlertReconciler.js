@@ -1,3 +1,4 @@
+import { redactError } from '@nextword/domain/redactError';
 import { MINUTE_MS } from '@nextword/domain/dates';
 import {
   buildNotification,
@@ -92,7 +93,9 @@ export function createAlertReconciler({ sync, notifications }) {
   return function reconcileAlerts(messages, signal) {
     lastRun = lastRun
       .then(() => applyChanges(messages, signal))
-      .catch(error => console.warn('Reconciling the alerts failed', error));
+      .catch(error =>
+        console.warn('Reconciling the alerts failed', redactError(error)),
+      );
     return lastRun;
   };
 }

@@ -1,3 +1,4 @@
+import { redactError } from '@nextword/domain/redactError';
 import pick from 'lodash/pick';
 import { createStore } from 'zustand/vanilla';
 import { selectSyncProblem } from '../store/syncSelectors';
@@ -7,7 +8,7 @@ import { startSync } from '../sync/startSync';
 import { deleteMemberDatabase, openMemberDatabase } from './memberDatabase';
 import { restoreRecords, retainRecords } from './retainedRecords';
 import { readSecureRecord, writeSecureRecord } from './secureRecords';
-import { sendFinalRequests } from './sendFinalRequests';
+import { sendReadLogs } from './sendReadLogs';
 
 const ACCOUNT_RECORD_KEY = 'account';
 
@@ -19,7 +20,7 @@ const RETAINED_TABLE_NAMES = {
 };
 
 function logCleanupError(error) {
-  console.warn('Deleting alerts or temporary files failed', error);
+  console.warn('Deleting alerts or temporary files failed', redactError(error));
 }
 
 /**
@@ -92,7 +93,7 @@ export function createSession({ api, device }) {
         );
         store.setState({ sync: null, ...(await openAccount(account)) });
       } catch (error) {
-        console.warn('Opening the session failed', error);
+        console.warn('Opening the session failed', redactError(error));
         store.setState({ status: 'failed', sync: null });
       }
     });
@@ -157,7 +158,7 @@ export function createSession({ api, device }) {
         const readLogs =
           selectSyncProblem(syncState) === 'offline'
             ? syncState.tables.readLogs
-            : await sendFinalRequests(api, syncState);
+            : await sendReadLogs(api, syncState.tables.readLogs);
         await retainRecords(secureStorage, syncState.memberId, { readLogs });
       }
       await deleteMemberDatabase(device);

@@ -1,5 +1,6 @@
 import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { withRedactedErrors } from '../common/errors.js';
 import {
   createContext,
   defineCallable,
@@ -29,10 +30,13 @@ export const updateMember = defineCallable(handleUpdateMember);
 export const disableMember = defineCallable(handleDisableMember);
 export const enableMember = defineCallable(handleEnableMember);
 
-export const invitePage = onRequest((request, response) =>
-  sendInvitePage(createContext(), request, response),
+export const invitePage = onRequest(
+  withRedactedErrors((request, response) =>
+    sendInvitePage(createContext(), request, response),
+  ),
 );
 
-export const cleanUpInvites = onSchedule('every day 03:00', () =>
-  removeExpiredInvites(createContext()),
+export const cleanUpInvites = onSchedule(
+  'every day 03:00',
+  withRedactedErrors(() => removeExpiredInvites(createContext())),
 );

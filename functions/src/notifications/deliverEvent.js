@@ -1,6 +1,7 @@
 // A `pushDeliveries` record makes a send happen once. It stays until its patient or member is deleted.
 import { MINUTE_MS } from '@nextword/domain/dates';
 import { buildNotification } from '@nextword/domain/notificationEvents';
+import { redactError } from '@nextword/domain/redactError';
 import * as logger from 'firebase-functions/logger';
 import { readDocument, serializeDocument } from '../common/documents.js';
 import { TokenRefusedError } from './createPushGateway.js';
@@ -49,7 +50,7 @@ export async function deliverEvent(context, event, member) {
   try {
     await pushGateway.send(member.pushToken, title, body, data);
   } catch (error) {
-    logger.warn(`Sending notification ${data.id} failed: ${error.message}`);
+    logger.warn(`Sending notification ${data.id} failed`, redactError(error));
     if (error instanceof TokenRefusedError) {
       await clearPushToken(db, member);
     }

@@ -1,6 +1,7 @@
 import { deserializeSnapshot } from '@nextword/domain/timestampFields';
 import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { withRedactedErrors } from '../common/errors.js';
 import { createContext, defineCallable } from '../common/runtime.js';
 import { createPushGateway } from './createPushGateway.js';
 import { handlePracticeUpdate } from './enqueueChanges.js';
@@ -17,14 +18,17 @@ export const registerPushToken = defineCallable(context =>
 
 export const sendNotifications = onSchedule(
   { schedule: '* * * * *', timeoutSeconds: 300 },
-  () => sendDueNotifications(addPushGateway(createContext())),
+  withRedactedErrors(() =>
+    sendDueNotifications(addPushGateway(createContext())),
+  ),
 );
 
 export const rescheduleExpiryWarnings = onDocumentUpdated(
   { document: 'practices/{practiceId}', retry: true },
-  ({ data }) =>
+  withRedactedErrors(({ data }) =>
     handlePracticeUpdate(createContext(), {
       before: deserializeSnapshot(data.before),
       after: deserializeSnapshot(data.after),
     }),
+  ),
 );

@@ -6,7 +6,6 @@ import {
   SOURCE_COLLECTIONS,
 } from '@nextword/domain/notificationEvents';
 import { isArchived } from '@nextword/domain/patientStates';
-import * as logger from 'firebase-functions/logger';
 import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
 import {
@@ -14,6 +13,7 @@ import {
   readDocument,
   readDocuments,
 } from '../common/documents.js';
+import { logError } from '../common/errors.js';
 import { deliverEvent } from './deliverEvent.js';
 import { enqueueChanges } from './enqueueChanges.js';
 import { readDueEntries, rescheduleEntry } from './eventQueue.js';
@@ -78,7 +78,7 @@ async function checkEntry(context, { kind, entityId, patientId, practiceId }) {
 
 async function processEntry(context, entry) {
   const checkAt = await checkEntry(context, entry).catch(error => {
-    logger.error(`Checking pushEvents/${entry.id} failed`, error);
+    logError(`Checking pushEvents/${entry.id} failed`, error);
     return context.now + MINUTE_MS;
   });
   await rescheduleEntry(context.db, entry, checkAt);

@@ -1,3 +1,4 @@
+import { redactError } from '@nextword/domain/redactError';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { buildPickerProps, formatPickerValue } from './pickerValues';
@@ -23,7 +24,7 @@ export function DateTimeDialog({
       onValueChange: (event, date) => handleValueChange(date),
       onDismiss: () => handleDismiss(),
       onError(error) {
-        console.warn(`Opening the ${mode} picker failed`, error);
+        console.warn(`Opening the ${mode} picker failed`, redactError(error));
         handleDismiss();
       },
     });
