@@ -1,5 +1,6 @@
 import { buildClaims } from '@nextword/domain/access';
 import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import { createFakeDatabase } from '../../dev/fakes/createFakeDatabase';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { generateId } from '../../dev/seed/documentBuilders';
@@ -13,6 +14,7 @@ import { startProxy } from './startProxy';
 
 // Firestore logs each lost connection and each denial, which tests cause on purpose.
 setLogLevel('silent');
+setLiteLogLevel('silent');
 
 /** Returns a simulated phone: fake adapters whose data outlasts the app, and its own network. */
 export async function createPhone(deviceOptions) {

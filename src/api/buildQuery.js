@@ -1,23 +1,24 @@
 import { serializeFields } from '@nextword/domain/timestampFields';
-import { collection, query, Timestamp, where } from 'firebase/firestore';
+import * as fullSdk from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 
-function buildFilter([fieldName, operator, value]) {
-  return where(
-    fieldName,
-    operator,
-    serializeFields({ [fieldName]: value }, Timestamp)[fieldName],
-  );
+function createQueryBuilder({ collection, query, Timestamp, where }) {
+  function buildFilter([fieldName, operator, value]) {
+    return where(
+      fieldName,
+      operator,
+      serializeFields({ [fieldName]: value }, Timestamp)[fieldName],
+    );
+  }
+
+  return (firestore, { collectionName, filters }, ...constraints) =>
+    query(
+      collection(firestore, collectionName),
+      ...filters.map(buildFilter),
+      ...constraints,
+    );
 }
 
 /** Builds a query from `collectionName` and `filters`, a list of [fieldName, operator, value]. */
-export function buildQuery(
-  firestore,
-  { collectionName, filters },
-  ...constraints
-) {
-  return query(
-    collection(firestore, collectionName),
-    ...filters.map(buildFilter),
-    ...constraints,
-  );
-}
+export const buildQuery = createQueryBuilder(fullSdk);
+export const buildLiteQuery = createQueryBuilder(liteSdk);

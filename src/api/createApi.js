@@ -7,6 +7,7 @@ import {
   enableNetwork,
   getFirestore,
 } from 'firebase/firestore';
+import * as liteSdk from 'firebase/firestore/lite';
 import {
   connectFunctionsEmulator,
   getFunctions,
@@ -29,6 +30,7 @@ export function createApi({ options, emulator, authPersistence, appName }) {
   const app = initializeApp(options, appName);
   const auth = initializeAuth(app, { persistence: authPersistence });
   const firestore = getFirestore(app);
+  const liteFirestore = liteSdk.getFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);
 
   if (emulator) {
@@ -36,12 +38,17 @@ export function createApi({ options, emulator, authPersistence, appName }) {
       disableWarnings: true,
     });
     connectFirestoreEmulator(firestore, emulator.host, emulator.firestorePort);
+    liteSdk.connectFirestoreEmulator(
+      liteFirestore,
+      emulator.host,
+      emulator.firestorePort,
+    );
     connectFunctionsEmulator(functions, emulator.host, emulator.functionsPort);
   }
 
   return {
     ...createAuthApi(auth),
-    ...createReadApi(firestore),
+    ...createReadApi(firestore, liteFirestore),
     ...createListenerApi(firestore),
     ...createWriteApi(firestore),
 

@@ -1,15 +1,14 @@
 import { deserializeSnapshot } from '@nextword/domain/timestampFields';
+import { doc, getDocFromServer } from 'firebase/firestore';
 import {
-  doc,
   documentId,
-  getDocFromServer,
-  getDocsFromServer,
+  getDocs,
   limit,
   orderBy,
   startAfter,
   Timestamp,
-} from 'firebase/firestore';
-import { buildQuery } from './buildQuery';
+} from 'firebase/firestore/lite';
+import { buildLiteQuery } from './buildQuery';
 import { sendRequest } from './errors';
 
 // The token keeps the timestamp's full precision: a batch gives many documents the same one.
@@ -18,7 +17,8 @@ function buildPageToken(snapshot, timestampField) {
   return { seconds, nanoseconds, id: snapshot.id };
 }
 
-export function createReadApi(firestore) {
+/** Pages use Firestore Lite: the full SDK indexes and caches each result, which is much slower. */
+export function createReadApi(firestore, liteFirestore) {
   /** Returns the server's copy of a document, or null. getDoc can return an outdated copy. */
   async function getDocument(collectionName, id) {
     return deserializeSnapshot(
@@ -47,7 +47,7 @@ export function createReadApi(firestore) {
       );
     }
     const { docs } = await sendRequest(() =>
-      getDocsFromServer(buildQuery(firestore, querySpec, ...constraints)),
+      getDocs(buildLiteQuery(liteFirestore, querySpec, ...constraints)),
     );
     return {
       documents: docs.map(deserializeSnapshot),
