@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
+import { Swipeable } from 'react-native-gesture-handler';
 import { findListRows } from '../support/findListRows';
 import { renderSignedInApp } from '../support/renderApp';
 import { seedPractice } from '../support/seedPractice';
@@ -92,6 +93,16 @@ describe('on the list', () => {
       'Place found',
       'Archive',
     ]);
+  });
+
+  test('swiping a row closes the one that was open', async () => {
+    await app.findByText('Karl Brandt');
+    const [firstRow, secondRow] = app.UNSAFE_getAllByType(Swipeable);
+
+    fireEvent(firstRow, 'swipeableWillOpen');
+    fireEvent(secondRow, 'swipeableWillOpen');
+
+    expect(app.getAllByRole('button', { name: 'Archive' }).length).toBe(1);
   });
 
   test('a row action opens a sheet before it changes anything', async () => {

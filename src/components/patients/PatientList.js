@@ -13,6 +13,7 @@ export function PatientList({ locationId, sortOrder, filter, onChangeFilter }) {
   const patients = usePatientList(locationId, sortOrder, filter);
   const [stateChange, setStateChange] = useState(null);
   const listRef = useRef(null);
+  const openSwipeableRef = useRef(null);
   useScrollToTop(listRef);
 
   const showState = filter.tab === 'all' || filter.tab === 'archived';
@@ -23,6 +24,7 @@ export function PatientList({ locationId, sortOrder, filter, onChangeFilter }) {
         patient={item}
         showState={showState}
         showLocation={showLocation}
+        openSwipeableRef={openSwipeableRef}
         onChangeState={setStateChange}
       />
     ),

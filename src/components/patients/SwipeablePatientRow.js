@@ -6,7 +6,12 @@ import { Swipeable } from 'react-native-gesture-handler';
 import { PatientRow } from './PatientRow';
 import { SwipeAction } from './SwipeAction';
 
-function SwipeablePatientRowView({ patient, onChangeState, ...rowProps }) {
+function SwipeablePatientRowView({
+  patient,
+  openSwipeableRef,
+  onChangeState,
+  ...rowProps
+}) {
   const { t } = useTranslation();
   const swipeableRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -22,6 +27,14 @@ function SwipeablePatientRowView({ patient, onChangeState, ...rowProps }) {
     swipeableRef.current.reset();
     setIsOpen(false);
   }, [patient.id]);
+
+  function handleWillOpen() {
+    if (openSwipeableRef.current !== swipeableRef.current) {
+      openSwipeableRef.current?.close();
+    }
+    openSwipeableRef.current = swipeableRef.current;
+    setIsOpen(true);
+  }
 
   function selectState(nextState) {
     swipeableRef.current.close();
@@ -48,7 +61,7 @@ function SwipeablePatientRowView({ patient, onChangeState, ...rowProps }) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillOpen={handleWillOpen}
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
