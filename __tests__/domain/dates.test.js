@@ -2,6 +2,7 @@ import {
   addDays,
   calculateAge,
   getCalendarDate,
+  getNoonTimestamp,
   getStartOfDay,
   isCalendarDate,
 } from '@nextword/domain/dates';
@@ -58,9 +59,22 @@ test.each([
   expect(calculateAge(birthDate, today)).toBe(expectedAge);
 });
 
-test.each(['2027-02-29', '2027-1-8', '08.01.2027', ''])(
+test.each(['2027-02-29', '2027-13-01', '2027-1-8', '08.01.2027', ''])(
   'isCalendarDate rejects %j',
   value => {
     expect(isCalendarDate(value)).toBe(false);
+  },
+);
+
+test.each([
+  ['2027-03-28', 'Europe/Berlin', '2027-03-28T12:00+02:00'],
+  ['2027-10-31', 'Europe/Berlin', '2027-10-31T12:00+01:00'],
+  ['2027-01-08', 'Pacific/Auckland', '2027-01-08T12:00+13:00'],
+])(
+  'getNoonTimestamp of %s in %s is %s',
+  (calendarDate, timeZone, expectedTime) => {
+    expect(getNoonTimestamp(calendarDate, timeZone)).toBe(
+      Date.parse(expectedTime),
+    );
   },
 );

@@ -6,14 +6,18 @@ export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export function isTimeZone(name) {
   return moment.tz.zone(name) !== null;
 }
 
 export function isCalendarDate(value) {
-  return moment.utc(value, CALENDAR_DATE_FORMAT, true).isValid();
+  // Date turns 30 February into a day in March, so the result is compared with the input.
+  return (
+    CALENDAR_DATE_PATTERN.test(value) &&
+    new Date(value).toJSON()?.slice(0, 10) === value
+  );
 }
 
 const getZone = memoizeByValue(timeZone => moment.tz.zone(timeZone));
@@ -46,7 +50,8 @@ export function getStartOfDay(calendarDate, timeZone) {
  * when the practice later corrects its time zone.
  */
 export function getNoonTimestamp(calendarDate, timeZone) {
-  return moment.tz(`${calendarDate}T12:00`, timeZone).valueOf();
+  const utcNoon = Date.parse(calendarDate) + 12 * HOUR_MS;
+  return utcNoon + getZone(timeZone).parse(utcNoon) * MINUTE_MS;
 }
 
 export function addDays(calendarDate, dayCount) {
