@@ -1,5 +1,7 @@
+import memoize from 'lodash/memoize';
 import { removeInaccessibleDocuments } from './cache';
 import { createSnapshotWriter } from './createSnapshotWriter';
+import { createTaskQueue } from './createTaskQueue';
 import { getFirstRecord, processQueue } from './processQueue';
 import { pruneReviewItems } from './pruneReviewItems';
 import { replayMutation } from './replayMutation';
@@ -60,6 +62,7 @@ export async function runConnection({
     signal,
     fail,
     writeSnapshot,
+    getPageQueue: memoize(createTaskQueue),
   };
   let hasCaughtUp = false;
   sendHeartbeats(

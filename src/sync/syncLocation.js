@@ -54,16 +54,20 @@ async function syncCollection(connection, source, queriedAt) {
     ['locationId', '==', locationId],
   ];
   const readCursor = () => getCursor(localData.store.getState().tables, source);
+  // The locations share a queue: all at once, their requests could all time out on a slow link.
+  const enqueueRequest = connection.getPageQueue(collectionName);
 
   while (!readCursor().isDownloaded && !signal.aborted) {
     const { pageToken } = readCursor();
-    const { documents, nextPageToken } = await api.getPage(
-      { collectionName, filters },
-      {
-        timestampField: 'updatedAt',
-        pageSize: PAGE_SIZE,
-        pageToken,
-      },
+    const { documents, nextPageToken } = await enqueueRequest(() =>
+      api.getPage(
+        { collectionName, filters },
+        {
+          timestampField: 'updatedAt',
+          pageSize: PAGE_SIZE,
+          pageToken,
+        },
+      ),
     );
     await writeSnapshot(draft =>
       storeDocuments(draft, source, documents, {
