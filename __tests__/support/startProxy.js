@@ -1,6 +1,11 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { setTimeout } from 'node:timers';
 import { HOST } from '../../dev/services/settings';
+
+// If a listen stream is cancelled while the Firestore emulator is still working on it, the emulator
+// fails any other client's commit with CANCELLED. So its side of a connection is closed late.
+const CLOSE_DELAY_MS = 5000;
 
 function trackSocket(sockets, socket) {
   sockets.add(socket);
@@ -12,11 +17,7 @@ function destroySockets(sockets) {
   sockets.forEach(socket => socket.destroy());
 }
 
-/**
- * Forwards TCP connections to a local emulator, so that a test can cut one phone's network.
- * The emulator's side stays open until `close`: Firestore's emulator fails any client's commit
- * with CANCELLED if a listener of that document is disconnecting at the same moment.
- */
+/** Forwards TCP connections to a local emulator, so that a test can cut one phone's network. */
 export async function startProxy(targetPort) {
   const phoneSockets = new Set();
   const emulatorSockets = new Set();
@@ -66,9 +67,10 @@ export async function startProxy(targetPort) {
   }
 
   function close() {
-    setReachable(false);
-    destroySockets(emulatorSockets);
+    const sockets = [...phoneSockets, ...emulatorSockets];
     server.close();
+    sockets.forEach(socket => socket.unref());
+    setTimeout(() => destroySockets(sockets), CLOSE_DELAY_MS).unref();
   }
 
   return { port: server.address().port, setReachable, setStalled, close };
