@@ -1,5 +1,6 @@
 import {
   filterTeamReminders,
+  getNextReminderAt,
   getPresetDate,
   getReminderGroup,
   getSnoozedReminderAt,
@@ -110,3 +111,28 @@ describe('filterTeamReminders', () => {
     );
   });
 });
+
+test.each([
+  ["a colleague's due reminder is hidden", DUE_CONTACT, 'viewer', null],
+  [
+    'an own due reminder is shown',
+    DUE_CONTACT,
+    'colleague',
+    DUE_CONTACT.reminderAt,
+  ],
+  [
+    "a colleague's upcoming reminder is shown",
+    UPCOMING_CONTACT,
+    'viewer',
+    UPCOMING_CONTACT.reminderAt,
+  ],
+])(
+  'after a later contact, %s',
+  (description, contact, memberId, expectedReminderAt) => {
+    const contacts = [contact, buildContact({ at: contact.at + 1 })];
+
+    expect(
+      getNextReminderAt(PATIENT, contacts, { memberId, calendar: CALENDAR }),
+    ).toBe(expectedReminderAt);
+  },
+);

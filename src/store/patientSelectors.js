@@ -73,6 +73,7 @@ export function selectPatientWarnings(state, patient) {
     nextReminderAt: getNextReminderAt(
       patient,
       selectPatientContacts(state, patient.id),
+      { memberId: state.memberId, calendar },
     ),
   };
 }

@@ -1,6 +1,7 @@
 // Reminders span all of the member's locations, so that the location switcher hides none.
 import {
   filterTeamReminders,
+  filterVisibleReminders,
   hasOpenReminder,
   isReminderDue,
   listOpenReminders,
@@ -9,6 +10,7 @@ import { createSelector } from 'reselect';
 import {
   selectContactsById,
   selectContactsByPatientId,
+  selectPatientContacts,
   selectPatientsById,
 } from './documentSelectors';
 import { selectCalendar } from './practiceSelectors';
@@ -53,3 +55,14 @@ export const selectTeamReminders = createSelector(
   (reminders, memberId, contactsByPatientId, calendar) =>
     filterTeamReminders(reminders, { memberId, contactsByPatientId, calendar }),
 );
+
+export function selectHasVisibleReminder(state, patient, contact) {
+  return filterVisibleReminders(
+    patient,
+    selectPatientContacts(state, patient.id),
+    {
+      memberId: selectMemberId(state),
+      calendar: selectCalendar(state),
+    },
+  ).some(({ id }) => id === contact.id);
+}

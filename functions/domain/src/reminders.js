@@ -31,19 +31,43 @@ export function getReminderGroup(reminderAt, { today, timeZone }) {
   return dayOffset === 0 ? 'today' : 'upcoming';
 }
 
-/** Returns the time of the patient's earliest open reminder, or null. */
-export function getNextReminderAt(patient, contacts) {
-  if (isArchived(patient)) {
-    return null;
-  }
-  return (
-    minBy(contacts.filter(hasOpenReminder), 'reminderAt')?.reminderAt ?? null
-  );
-}
-
 /** A reminder is due for the whole of its calendar date, and afterwards. */
 export function isReminderDue(reminderAt, calendar) {
   return getReminderGroup(reminderAt, calendar) !== 'upcoming';
+}
+
+function hasLaterContact(contact, contacts) {
+  return contacts.some(({ at }) => at > contact.at);
+}
+
+/**
+ * Returns the patient's `contacts` whose reminder `memberId` sees. Only its author can complete a
+ * reminder, and they may have left, so a colleague's due reminder ends with a later contact.
+ */
+export function filterVisibleReminders(
+  patient,
+  contacts,
+  { memberId, calendar },
+) {
+  if (isArchived(patient)) {
+    return [];
+  }
+  return contacts
+    .filter(hasOpenReminder)
+    .filter(
+      contact =>
+        contact.memberId === memberId ||
+        !isReminderDue(contact.reminderAt, calendar) ||
+        !hasLaterContact(contact, contacts),
+    );
+}
+
+/** Returns the time of the earliest result of filterVisibleReminders, or null. */
+export function getNextReminderAt(patient, contacts, options) {
+  return (
+    minBy(filterVisibleReminders(patient, contacts, options), 'reminderAt')
+      ?.reminderAt ?? null
+  );
 }
 
 function compareReminders({ contact: left }, { contact: right }) {
@@ -68,9 +92,7 @@ export function filterTeamReminders(
     ({ contact }) =>
       contact.memberId !== memberId &&
       isReminderDue(contact.reminderAt, calendar) &&
-      !contactsByPatientId
-        .get(contact.patientId)
-        .some(({ at }) => at > contact.at),
+      !hasLaterContact(contact, contactsByPatientId.get(contact.patientId)),
   );
 }
 

@@ -1,5 +1,3 @@
-import { isArchived } from '@nextword/domain/patientStates';
-import { hasOpenReminder } from '@nextword/domain/reminders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -7,6 +5,7 @@ import { useMemberNames } from '../../hooks/useMemberNames';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { useSelector } from '../../hooks/useSync';
 import { selectMember } from '../../store/practiceSelectors';
+import { selectHasVisibleReminder } from '../../store/reminderSelectors';
 import { joinDetails } from '../../utils/joinDetails';
 import { DeleteRecordDialog } from '../patients/DeleteRecordDialog';
 import { PatientRecordRow } from '../patients/PatientRecordRow';
@@ -24,7 +23,7 @@ export function ContactEntry({ patient, contact, onEdit }) {
   const [overlayName, setOverlayName] = useState(null);
   const closeOverlay = () => setOverlayName(null);
 
-  const hasReminder = hasOpenReminder(contact) && !isArchived(patient);
+  const hasReminder = useSelector(selectHasVisibleReminder, patient, contact);
   const title = t(`contactOutcomes.${contact.outcome}`);
   const subtitle = joinDetails(
     formatDateTime(contact.at),

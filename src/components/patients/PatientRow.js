@@ -44,7 +44,7 @@ function PatientRowView({
       testID="patient-row"
       underlayColor={colors.primary}
       onPress={() =>
-        navigation.push('PatientDetail', { patientId: patient.id })
+        navigation.navigate('PatientDetail', { patientId: patient.id })
       }
       style={[styles.button, { backgroundColor: colors.surface }]}
       {...accessibilityProps}
