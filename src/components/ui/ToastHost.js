@@ -1,11 +1,13 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Toast } from './Toast';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
+// Clears the buttons in HeaderBar, so that Back and the actions stay usable.
+const TOP_OFFSET = spacing.sm + sizes.touchTarget + spacing.xxl;
 
 /** Provides `showToast({ message, tone, action })`. */
 export const ToastContext = createContext(null);
@@ -35,7 +37,7 @@ export function ToastHost({ children }) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+        <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
           <Toast {...toast} onClose={() => setToast(null)} />
         </View>
       )}
