@@ -18,7 +18,9 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom: bottom }]}>
+      {/* Keeps scrolled content out of the home indicator's area below the bar. */}
+      <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
       <View
         role="tablist"
         style={[
@@ -47,13 +49,21 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: '2.5%',
-    right: '2.5%',
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  backdrop: {
+    position: 'absolute',
+    top: sizes.tabBar - radii.tabBar,
+    left: 0,
+    right: 0,
+    bottom: 0,
+  },
   bar: {
-    width: '100%',
+    width: '95%',
     maxWidth: sizes.formWidth,
     height: sizes.tabBar,
     flexDirection: 'row',
