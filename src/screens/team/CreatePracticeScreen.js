@@ -33,6 +33,10 @@ export function CreatePracticeScreen({ navigation }) {
         title={t('createPractice.title')}
         message={t('createPractice.message')}
       />
+      <LinkButton
+        label={t('createPractice.lookForInvites')}
+        onPress={() => openInvites(navigation)}
+      />
       <Card gap="lg">
         <FormTextField
           form={form}
@@ -64,10 +68,6 @@ export function CreatePracticeScreen({ navigation }) {
           onPress={form.submit}
         />
       </Card>
-      <LinkButton
-        label={t('createPractice.lookForInvites')}
-        onPress={() => openInvites(navigation)}
-      />
     </CenteredLayout>
   );
 }
