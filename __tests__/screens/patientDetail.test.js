@@ -41,6 +41,26 @@ test('Call dials the number', async () => {
   expect(app.device.links.openedUrls).toEqual(['tel:+491713920012']);
 });
 
+test('without a phone number, the call button says why it is disabled', async () => {
+  const { app } = await openNewPatient({ phone: null });
+
+  expect(app.getByRole('button', { name: 'No number' })).toBeDisabled();
+});
+
+test('an archived patient does not show the slot that they freed', async () => {
+  const therapist = await practice.addTherapist();
+
+  const { app } = await openNewPatient({
+    state: 'archived',
+    therapistId: therapist.id,
+    assignedSlot: 'tue_morning',
+  });
+
+  expect(
+    await app.findByRole('button', { name: 'Lena Vogt' }),
+  ).not.toHaveTextContent(/Tue mornings/);
+});
+
 test('a waiting patient cannot skip to In treatment', async () => {
   const { app } = await openNewPatient();
 

@@ -69,6 +69,17 @@ describe('on the list', () => {
     );
   });
 
+  test('a banner names the active filter and clears it', async () => {
+    await app.press('Filter');
+    await app.press('High', 'checkbox');
+    await app.press('Show 1 patient');
+    await app.findByText('Only: High');
+
+    await app.press('Clear filters');
+
+    expect(await app.findByText(/^2 patients ·/)).toBeOnTheScreen();
+  });
+
   test('the list can be sorted by last name', async () => {
     await app.press('Sort');
     await app.press('Last name', 'radio');

@@ -11,8 +11,8 @@ export function ContactButtons({ patient }) {
         compact
         fill
         variant="tonal"
-        icon="phone-outline"
-        label={t('common.call')}
+        icon={patient.phone ? 'phone-outline' : 'phone-off-outline'}
+        label={t(patient.phone ? 'common.call' : 'patient.noPhone')}
         disabled={!patient.phone}
         onPress={() => callPatient(patient)}
       />

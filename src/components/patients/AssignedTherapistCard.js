@@ -30,7 +30,7 @@ export function AssignedTherapistCard({ patient }) {
           leading={<Avatar name={therapist.name} />}
           title={therapist.name}
           subtitle={
-            patient.assignedSlot
+            isAssigned(patient) && patient.assignedSlot
               ? formatSlot(t, patient.assignedSlot)
               : formatSpecialties(t, therapist)
           }

@@ -2,6 +2,7 @@ import { LIST_TABS } from '@nextword/domain/waitingList';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../utils/joinDetails';
+import { ReviewBanner } from '../sync/ReviewBanner';
 import {
   Banner,
   Chip,
@@ -22,13 +23,17 @@ export function PatientListHeader({
   const { t } = useTranslation();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const isArchiveShown = filter.tab === 'archived';
-  const filterCount =
-    filter.priorities.length +
-    filter.prescriptionStatuses.length +
-    Number(isArchiveShown);
+  const filterLabels = [
+    ...filter.priorities.map(priority => t(`priorities.${priority}`)),
+    ...filter.prescriptionStatuses.map(status =>
+      t(`prescriptionStatus.${status}`),
+    ),
+  ];
+  const filterCount = filterLabels.length + Number(isArchiveShown);
 
   return (
     <>
+      <ReviewBanner />
       <SegmentedControl
         label={t('fields.state')}
         options={LIST_TABS.map(value => ({
@@ -59,6 +64,20 @@ export function PatientListHeader({
           tone="neutral"
           icon="archive-outline"
           message={t('waitingList.showingArchive')}
+        />
+      )}
+      {filterLabels.length > 0 && rowCount > 0 && (
+        <Banner
+          tone="primary"
+          icon="tune-variant"
+          message={t('waitingList.activeFilters', {
+            labels: filterLabels.join(', '),
+          })}
+          action={{
+            label: t('waitingList.clearFilter'),
+            onPress: () =>
+              onChangeFilter({ priorities: [], prescriptionStatuses: [] }),
+          }}
         />
       )}
       {rowCount > 0 && (

@@ -82,7 +82,7 @@ export function CandidateCard({
           fill
           variant="tonal"
           icon={patient.phone ? 'phone-outline' : 'phone-off-outline'}
-          {...getLabelProps(patient.phone ? 'common.call' : 'fillSlot.noPhone')}
+          {...getLabelProps(patient.phone ? 'common.call' : 'patient.noPhone')}
           disabled={!patient.phone}
           onPress={onCall}
         />
