@@ -81,7 +81,11 @@ export function PatientListHeader({
         />
       )}
       {rowCount > 0 && (
-        <Text variant="caption" color="secondaryText" aria-live="polite">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          accessibilityLiveRegion="polite"
+        >
           {joinDetails(
             t('common.patientCount', { count: rowCount }),
             t(`waitingList.sortedBy.${sortOrder}`),

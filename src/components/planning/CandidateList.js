@@ -47,7 +47,11 @@ export function CandidateList({ capacity, slot, excludedPatientId, header }) {
           <>
             {header}
             <Row wrap justify="space-between" style={styles.summary}>
-              <Text variant="subheading" role="heading" aria-live="polite">
+              <Text
+                variant="subheading"
+                role="heading"
+                accessibilityLiveRegion="polite"
+              >
                 {t('fillSlot.candidateCount', { count: candidates.length })}
               </Text>
               {hasSpecialties && (

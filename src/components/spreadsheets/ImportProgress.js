@@ -16,7 +16,7 @@ export function ImportProgress({ importId, totalCount }) {
         segments={[{ value: addedCount, color: 'primary' }]}
         total={totalCount}
       />
-      <Text variant="label" align="center" aria-live="polite">
+      <Text variant="label" align="center" accessibilityLiveRegion="polite">
         {t('importProgress.count', { addedCount, totalCount })}
       </Text>
     </StatusMessage>

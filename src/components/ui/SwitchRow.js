@@ -8,7 +8,7 @@ export function SwitchRow({ title, value, disabled, onChange, ...props }) {
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}
