@@ -1,7 +1,5 @@
 import { getFullName } from '@nextword/domain/text';
-import difference from 'lodash/difference.js';
 import some from 'lodash/some.js';
-import uniqBy from 'lodash/uniqBy.js';
 import { pickFile } from '../browser/pickFile.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
 import { buildWorkbook } from '../seed/buildWorkbook.js';
@@ -13,13 +11,6 @@ const IMPORT_ROWS = [
   ';Jonas;09.01.2020;0711 654321;Lisp;North;18.06.2026',
   'Winter;Karl;02.11.1958;0711 246810;Aphasia;North;08.07.2026',
 ].map(line => line.split(';'));
-
-/** Generated names can repeat, which would look like duplicate rows. */
-function renameNamesakes({ patients }) {
-  for (const patient of difference(patients, uniqBy(patients, getFullName))) {
-    patient.firstName = 'Robin';
-  }
-}
 
 function findPatientWithRecords({
   locations,
@@ -40,9 +31,7 @@ function findPatientWithRecords({
 /** Captures the demo practice. The files in docs/images/ are scaled copies. */
 export async function runScenario(preview, capture) {
   const { t, press, fill, waitForText } = preview;
-  const documents = await signInToDemoPractice(preview, {
-    editDocuments: renameNamesakes,
-  });
+  const documents = await signInToDemoPractice(preview);
   const patient = findPatientWithRecords(documents);
   await capture('dashboard');
 

@@ -1,6 +1,9 @@
 import { hasLocationAccess } from '@nextword/domain/access';
 import { DAY_MS } from '@nextword/domain/dates';
+import { getFullName } from '@nextword/domain/text';
+import difference from 'lodash/difference.js';
 import times from 'lodash/times.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { createRandom } from './createRandom.js';
 import {
   buildAccount,
@@ -105,6 +108,13 @@ function generateContacts(context, patient, members) {
   );
 }
 
+/** Generated names can repeat, which would look like duplicate rows. */
+function renameNamesakes(patients) {
+  for (const patient of difference(patients, uniqBy(patients, getFullName))) {
+    patient.firstName = 'Robin';
+  }
+}
+
 /** Returns the documents of a practice with 150 invented patients, for writeDocuments. */
 export function buildDemoPractice({
   logins,
@@ -141,6 +151,7 @@ export function buildDemoPractice({
     generateLocationDocuments(context, locations[index].id, plan),
   );
   const patients = locationDocuments.flatMap(documents => documents.patients);
+  renameNamesakes(patients);
   const patientsWithPrescription = patients.filter(
     patient =>
       patient.treatmentStartAt ||
