@@ -20,7 +20,7 @@ export const de = {
     patientId: 'Patienten-ID',
     diagnosisGroup: 'Diagnosegruppe',
     preferredSlots: 'Wunschzeiten',
-    assignedSlot: 'Zugeteilte Zeit',
+    assignedSlot: 'Wochentermin',
     placedAt: 'Platz gefunden am',
     treatmentStartAt: 'Behandlung begonnen am',
     archivedAt: 'Archiviert am',
