@@ -1,6 +1,6 @@
 import { generateId } from '../../dev/seed/documentBuilders';
 import { fetchSignInCode } from '../../dev/services/inbox';
-import { createPhone } from '../support/createPhone';
+import { createPhone, createSignedInPhone } from '../support/createPhone';
 import { renderApp } from '../support/renderApp';
 import { seedPractice } from '../support/seedPractice';
 import { setCurrentTime } from '../support/setCurrentTime';
@@ -125,4 +125,18 @@ test("after sign-in the app uses the member's language", async () => {
   await app.signIn(member.email);
 
   expect(await app.findByText('Noch keine Patienten')).toBeOnTheScreen();
+});
+
+test('a member whose database cannot be opened can sign out', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const phone = await createSignedInPhone((await seedPractice()).admin);
+  jest
+    .spyOn(phone.device.database, 'open')
+    .mockRejectedValue(new Error('file is not a database'));
+  const app = renderApp(phone);
+
+  await app.press('Sign out');
+  await app.press('Discard and sign out');
+
+  expect(await app.findByLabelText('Work e-mail')).toBeOnTheScreen();
 });

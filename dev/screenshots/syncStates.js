@@ -32,7 +32,7 @@ async function captureFullDisk(preview, capture, { locations }) {
 async function captureFirstSync(preview, capture) {
   const { page, t, waitForText } = preview;
   await page.evaluate(() => localStorage.removeItem('database'));
-  await page.route(/Listen\/channel/, route =>
+  await page.route(/:runQuery/, route =>
     route.request().postData()?.includes('patients')
       ? undefined
       : route.continue(),
@@ -82,11 +82,13 @@ async function captureNoLocation(
   await waitForText(t('dashboard.utilisation'));
 }
 
-async function captureStartupError({ page, t, waitForText }, capture) {
+async function captureStartupError({ page, t, press, waitForText }, capture) {
   await page.evaluate(() => localStorage.setItem('database', 'invalid JSON'));
   await page.reload();
   await waitForText(t('startupError.title'));
   await capture('startup-error');
+  await press(t('common.signOut'));
+  await capture('startup-sign-out');
 }
 
 export async function runScenario(preview, capture) {
