@@ -1,60 +1,54 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { setTimeout } from 'node:timers';
 import { HOST } from '../../dev/services/settings';
 
-// If a listen stream is cancelled while the Firestore emulator is still working on it, the emulator
-// fails any other client's commit with CANCELLED. So its side of a connection is closed late.
-const CLOSE_DELAY_MS = 5000;
+const HTTP2_PREFACE = 'PRI * HTTP/2.0';
 
-function trackSocket(sockets, socket) {
-  sockets.add(socket);
-  socket.on('error', () => socket.destroy());
-  socket.on('close', () => sockets.delete(socket));
-}
-
-function destroySockets(sockets) {
-  sockets.forEach(socket => socket.destroy());
-}
-
-/** Forwards TCP connections to a local emulator, so that a test can cut one phone's network. */
-export async function startProxy(targetPort) {
+/**
+ * Forwards TCP connections to a local emulator, so that a test can cut one phone's network.
+ * gRPC connections go to `grpcPort`, and all others to `httpPort`.
+ */
+export async function startProxy({ httpPort, grpcPort }) {
   const phoneSockets = new Set();
-  const emulatorSockets = new Set();
   let isReachable = true;
   let isStalled = false;
 
-  function forwardData(source, destination) {
-    source.on('data', chunk => {
-      if (!isStalled && destination.writable) {
-        destination.write(chunk);
-      }
-    });
+  function forwardChunk(destination, chunk) {
+    if (!isStalled && destination.writable) {
+      destination.write(chunk);
+    }
+  }
+
+  function connectToTarget(phoneSocket, firstChunk) {
+    const port = firstChunk.includes(HTTP2_PREFACE) ? grpcPort : httpPort;
+    const targetSocket = connect({ host: HOST, port, noDelay: true });
+    forwardChunk(targetSocket, firstChunk);
+    phoneSocket.on('data', chunk => forwardChunk(targetSocket, chunk));
+    phoneSocket.on('close', () => targetSocket.destroy());
+    targetSocket.on('data', chunk => forwardChunk(phoneSocket, chunk));
+    targetSocket.on('error', () => phoneSocket.destroy());
+    targetSocket.on('close', () => phoneSocket.end());
   }
 
   const server = createServer({ noDelay: true }, phoneSocket => {
-    trackSocket(phoneSockets, phoneSocket);
-    if (!isReachable) {
-      // Node 20's first fetch never settles if its socket closes before the request is written.
-      phoneSocket.once('data', () => phoneSocket.destroy());
-      return;
-    }
-    const emulatorSocket = connect({
-      host: HOST,
-      port: targetPort,
-      noDelay: true,
-    });
-    trackSocket(emulatorSockets, emulatorSocket);
-    forwardData(phoneSocket, emulatorSocket);
-    forwardData(emulatorSocket, phoneSocket);
-    emulatorSocket.on('close', () => phoneSocket.end());
+    phoneSockets.add(phoneSocket);
+    phoneSocket.on('error', () => phoneSocket.destroy());
+    phoneSocket.on('close', () => phoneSockets.delete(phoneSocket));
+    // Node 20's first fetch hangs if its socket closes before the request is written.
+    phoneSocket.once('data', chunk =>
+      isReachable ? connectToTarget(phoneSocket, chunk) : phoneSocket.destroy(),
+    );
   });
   await once(server.listen(0, HOST), 'listening');
+
+  function destroyConnections() {
+    phoneSockets.forEach(socket => socket.destroy());
+  }
 
   function setReachable(value) {
     isReachable = value;
     if (!isReachable) {
-      destroySockets(phoneSockets);
+      destroyConnections();
     }
   }
 
@@ -62,15 +56,13 @@ export async function startProxy(targetPort) {
   function setStalled(value) {
     isStalled = value;
     if (!isStalled) {
-      destroySockets(phoneSockets);
+      destroyConnections();
     }
   }
 
   function close() {
-    const sockets = [...phoneSockets, ...emulatorSockets];
+    setReachable(false);
     server.close();
-    sockets.forEach(socket => socket.unref());
-    setTimeout(() => destroySockets(sockets), CLOSE_DELAY_MS).unref();
   }
 
   return { port: server.address().port, setReachable, setStalled, close };
