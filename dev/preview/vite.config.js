@@ -29,6 +29,8 @@ export default defineConfig({
     mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {
+    // A cache that lacks a newly imported module would make the first page load fail and reload.
+    force: true,
     include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx', '.ttf': 'empty' },
