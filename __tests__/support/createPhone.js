@@ -10,7 +10,6 @@ import { createApi } from '../../src/api/createApi';
 import { createAuthPersistence } from '../../src/api/createAuthPersistence';
 import { writeSecureRecord } from '../../src/session/secureRecords';
 import { registerCleanup } from './registerCleanup';
-import { startGrpcRelay } from './startGrpcRelay';
 import { startProxy } from './startProxy';
 
 // Firestore logs each lost connection and each denial, which tests cause on purpose.
@@ -19,13 +18,9 @@ setLiteLogLevel('silent');
 
 /** Returns a simulated phone: fake adapters whose data outlasts the app, and its own network. */
 export async function createPhone(deviceOptions) {
-  const relay = await startGrpcRelay();
-  registerCleanup(relay.close);
-  const proxies = await Promise.all([
-    startProxy({ httpPort: PORTS.auth }),
-    startProxy({ httpPort: PORTS.firestore, grpcPort: relay.port }),
-    startProxy({ httpPort: PORTS.functions }),
-  ]);
+  const proxies = await Promise.all(
+    [PORTS.auth, PORTS.firestore, PORTS.functions].map(startProxy),
+  );
   const [authPort, firestorePort, functionsPort] = proxies.map(
     proxy => proxy.port,
   );

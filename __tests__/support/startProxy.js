@@ -2,53 +2,58 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { HOST } from '../../dev/services/settings';
 
-const HTTP2_PREFACE = 'PRI * HTTP/2.0';
+function trackSocket(sockets, socket) {
+  sockets.add(socket);
+  socket.on('error', () => socket.destroy());
+  socket.on('close', () => sockets.delete(socket));
+}
+
+function destroySockets(sockets) {
+  sockets.forEach(socket => socket.destroy());
+}
 
 /**
  * Forwards TCP connections to a local emulator, so that a test can cut one phone's network.
- * gRPC connections go to `grpcPort`, and all others to `httpPort`.
+ * The emulator's side stays open until `close`: Firestore's emulator fails any client's commit
+ * with CANCELLED if a listener of that document is disconnecting at the same moment.
  */
-export async function startProxy({ httpPort, grpcPort }) {
+export async function startProxy(targetPort) {
   const phoneSockets = new Set();
+  const emulatorSockets = new Set();
   let isReachable = true;
   let isStalled = false;
 
-  function forwardChunk(destination, chunk) {
-    if (!isStalled && destination.writable) {
-      destination.write(chunk);
-    }
-  }
-
-  function connectToTarget(phoneSocket, firstChunk) {
-    const port = firstChunk.includes(HTTP2_PREFACE) ? grpcPort : httpPort;
-    const targetSocket = connect({ host: HOST, port, noDelay: true });
-    forwardChunk(targetSocket, firstChunk);
-    phoneSocket.on('data', chunk => forwardChunk(targetSocket, chunk));
-    phoneSocket.on('close', () => targetSocket.destroy());
-    targetSocket.on('data', chunk => forwardChunk(phoneSocket, chunk));
-    targetSocket.on('error', () => phoneSocket.destroy());
-    targetSocket.on('close', () => phoneSocket.end());
+  function forwardData(source, destination) {
+    source.on('data', chunk => {
+      if (!isStalled && destination.writable) {
+        destination.write(chunk);
+      }
+    });
   }
 
   const server = createServer({ noDelay: true }, phoneSocket => {
-    phoneSockets.add(phoneSocket);
-    phoneSocket.on('error', () => phoneSocket.destroy());
-    phoneSocket.on('close', () => phoneSockets.delete(phoneSocket));
-    // Node 20's first fetch hangs if its socket closes before the request is written.
-    phoneSocket.once('data', chunk =>
-      isReachable ? connectToTarget(phoneSocket, chunk) : phoneSocket.destroy(),
-    );
+    trackSocket(phoneSockets, phoneSocket);
+    if (!isReachable) {
+      // Node 20's first fetch never settles if its socket closes before the request is written.
+      phoneSocket.once('data', () => phoneSocket.destroy());
+      return;
+    }
+    const emulatorSocket = connect({
+      host: HOST,
+      port: targetPort,
+      noDelay: true,
+    });
+    trackSocket(emulatorSockets, emulatorSocket);
+    forwardData(phoneSocket, emulatorSocket);
+    forwardData(emulatorSocket, phoneSocket);
+    emulatorSocket.on('close', () => phoneSocket.end());
   });
   await once(server.listen(0, HOST), 'listening');
-
-  function destroyConnections() {
-    phoneSockets.forEach(socket => socket.destroy());
-  }
 
   function setReachable(value) {
     isReachable = value;
     if (!isReachable) {
-      destroyConnections();
+      destroySockets(phoneSockets);
     }
   }
 
@@ -56,12 +61,13 @@ export async function startProxy({ httpPort, grpcPort }) {
   function setStalled(value) {
     isStalled = value;
     if (!isStalled) {
-      destroyConnections();
+      destroySockets(phoneSockets);
     }
   }
 
   function close() {
     setReachable(false);
+    destroySockets(emulatorSockets);
     server.close();
   }
 

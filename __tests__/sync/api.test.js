@@ -11,7 +11,7 @@ const TOKEN_LIFETIME_MS = 3600000;
 
 /** Returns a signed-in API whose ID token has expired while Authentication is unreachable. */
 async function createApiWithExpiredToken() {
-  const authProxy = await startProxy({ httpPort: PORTS.auth });
+  const authProxy = await startProxy(PORTS.auth);
   registerCleanup(authProxy.close);
   const api = createApi({
     appName: generateId(),

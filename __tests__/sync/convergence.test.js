@@ -13,6 +13,10 @@ const ROUND_COUNT = Number(process.env.SOAK_ROUND_COUNT ?? 1);
 const OPERATION_COUNT = Number(process.env.SOAK_OPERATION_COUNT ?? 80);
 const ROUND_TIMEOUT_MS = 600000;
 
+if (process.env.SOAK_ROUND_COUNT) {
+  jest.retryTimes(0);
+}
+
 const operationNames = [];
 const editOutcomes = [];
 
