@@ -64,7 +64,7 @@ export function isPrescriptionUsable(prescription, today) {
   return isPrescriptionOpen(prescription) && prescription.validUntil >= today;
 }
 
-export function hasUsablePrescription(prescriptions, today) {
+function hasUsablePrescription(prescriptions, today) {
   return prescriptions.some(prescription =>
     isPrescriptionUsable(prescription, today),
   );

@@ -18,7 +18,7 @@ const RESPONSE_HEADERS = {
 };
 
 /** Returns `{ statusCode, html }` for the query parameters of an invite link. */
-export async function renderInvitePage(context, query, language) {
+async function renderInvitePage(context, query, language) {
   const texts = INVITE_PAGE_TEXTS[language];
   const renderPage = (statusCode, content) => ({
     statusCode,
