@@ -1,8 +1,28 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk.js';
 import { serializeDocument } from '../../functions/src/common/documents.js';
 import { db } from '../services/adminSdk.js';
 
 const BATCH_SIZE = 500;
+const MAX_ATTEMPTS = 3;
+
+// The emulator fails a commit with these when another client's listen stream ends at that moment.
+const RETRYABLE_STATUSES = [GrpcStatus.CANCELLED, GrpcStatus.UNKNOWN];
+
+async function commitWrites(writes, attempt = 1) {
+  const batch = db.batch();
+  writes.forEach(({ path, document }) =>
+    batch.set(db.doc(path), serializeDocument(document)),
+  );
+  try {
+    await batch.commit();
+  } catch (error) {
+    if (attempt === MAX_ATTEMPTS || !RETRYABLE_STATUSES.includes(error.code)) {
+      throw error;
+    }
+    await commitWrites(writes, attempt + 1);
+  }
+}
 
 /** Writes `{ collectionName: [document, ...] }` to the emulator, bypassing the rules. */
 export async function writeDocuments(documentsByCollection) {
@@ -14,10 +34,6 @@ export async function writeDocuments(documentsByCollection) {
       })),
   );
   for (const batchWrites of chunk(writes, BATCH_SIZE)) {
-    const batch = db.batch();
-    batchWrites.forEach(({ path, document }) =>
-      batch.set(db.doc(path), serializeDocument(document)),
-    );
-    await batch.commit();
+    await commitWrites(batchWrites);
   }
 }
