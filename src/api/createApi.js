@@ -69,10 +69,11 @@ export function createApi({ options, emulator, authPersistence, appName }) {
     },
 
     /** Ends Firestore's own reconnection backoff, which can last a minute. */
-    async resetNetwork() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
+    resetNetwork: () =>
+      sendRequest(async () => {
+        await disableNetwork(firestore);
+        await enableNetwork(firestore);
+      }),
 
     dispose: () => deleteApp(app),
   };

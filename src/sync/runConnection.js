@@ -9,6 +9,19 @@ import { sendHeartbeats } from './sendHeartbeats';
 import { syncPractice } from './syncPractice';
 import { verifyAccess } from './verifyAccess';
 
+// Edits wait this long for the cache to catch up. It explains a rejection, but no write needs it.
+const CATCH_UP_TIMEOUT_MS = 10000;
+
+function waitForCatchUp(catchUp) {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, CATCH_UP_TIMEOUT_MS);
+    catchUp.then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
 function processEdits(connection) {
   return Promise.all([
     processQueue(connection, {
@@ -70,8 +83,12 @@ export async function runConnection({
     () => hasCaughtUp && recordSyncTime(connection),
   ).catch(fail);
 
-  await syncPractice(connection);
-  hasCaughtUp = true;
-  await recordSyncTime(connection);
+  async function updateCache() {
+    await syncPractice(connection);
+    hasCaughtUp = true;
+    await recordSyncTime(connection);
+  }
+
+  await waitForCatchUp(updateCache().catch(fail));
   await processEdits(connection);
 }
