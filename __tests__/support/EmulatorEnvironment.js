@@ -1,5 +1,6 @@
 // The Firestore emulator sometimes fails a commit because another client's listen stream ends at
-// the same moment. A failed test runs again only if the emulator logged that fault meanwhile.
+// the same moment, and a new connection sometimes stalls. A failed test runs again only if the
+// emulator logged that fault meanwhile, or if a wait timed out.
 const { existsSync, readFileSync, statSync } = require('node:fs');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { TestEnvironment } = require('jest-environment-node');
@@ -7,6 +8,13 @@ const { TestEnvironment } = require('jest-environment-node');
 const LOG_PATH = 'firestore-debug.log';
 const LOG_FLUSH_DELAY_MS = 500;
 const FAULT_NAME = 'StreamTransportClosedException';
+const WAIT_TIMEOUT_MESSAGE = /\nVisible text: |condition was not met within/;
+
+function hasWaitTimedOut(test) {
+  return test.errors
+    .flat()
+    .some(error => WAIT_TIMEOUT_MESSAGE.test(error?.message));
+}
 
 function getLogSize() {
   return existsSync(LOG_PATH) ? statSync(LOG_PATH).size : 0;
@@ -32,7 +40,11 @@ module.exports = class EmulatorEnvironment extends TestEnvironment {
     }
     const hasNewFailure =
       name === 'test_done' && test.errors.length > 0 && !finalErrors;
-    if (hasNewFailure && !(await hasLoggedFault(this.logOffset))) {
+    if (
+      hasNewFailure &&
+      !hasWaitTimedOut(test) &&
+      !(await hasLoggedFault(this.logOffset))
+    ) {
       this.finalErrorsByTest.set(test, [...test.errors]);
     }
   }
