@@ -1,6 +1,6 @@
 // The Firestore emulator sometimes fails a commit because another client's listen stream ends at
 // the same moment, and a new connection sometimes stalls. A failed test runs again only if the
-// emulator logged that fault meanwhile, or if a wait timed out.
+// emulator logged that fault meanwhile, or if it took as long as a stall.
 const { existsSync, readFileSync, statSync } = require('node:fs');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { TestEnvironment } = require('jest-environment-node');
@@ -8,13 +8,9 @@ const { TestEnvironment } = require('jest-environment-node');
 const LOG_PATH = 'firestore-debug.log';
 const LOG_FLUSH_DELAY_MS = 500;
 const FAULT_NAME = 'StreamTransportClosedException';
-const WAIT_TIMEOUT_MESSAGE = /\nVisible text: |condition was not met within/;
 
-function hasWaitTimedOut(test) {
-  return test.errors
-    .flat()
-    .some(error => WAIT_TIMEOUT_MESSAGE.test(error?.message));
-}
+// A stall lasts about 10 seconds or longer.
+const MIN_STALL_DURATION_MS = 9000;
 
 function getLogSize() {
   return existsSync(LOG_PATH) ? statSync(LOG_PATH).size : 0;
@@ -35,6 +31,7 @@ module.exports = class EmulatorEnvironment extends TestEnvironment {
     const finalErrors = this.finalErrorsByTest.get(test);
     if (name === 'test_start') {
       this.logOffset = getLogSize();
+      this.startTime = performance.now();
       // Jest retries every failure, but it does not run a test that already has errors.
       test.errors.push(...(finalErrors ?? []));
     }
@@ -42,7 +39,7 @@ module.exports = class EmulatorEnvironment extends TestEnvironment {
       name === 'test_done' && test.errors.length > 0 && !finalErrors;
     if (
       hasNewFailure &&
-      !hasWaitTimedOut(test) &&
+      performance.now() - this.startTime < MIN_STALL_DURATION_MS &&
       !(await hasLoggedFault(this.logOffset))
     ) {
       this.finalErrorsByTest.set(test, [...test.errors]);

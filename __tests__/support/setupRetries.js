@@ -1,2 +1,2 @@
-// EmulatorEnvironment.js limits these retries to one fault of the emulator.
+// EmulatorEnvironment.js limits these retries to two faults of the emulator connection.
 jest.retryTimes(2, { logErrorsBeforeRetry: true });
