@@ -1,9 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@nextword/domain/dates';
-import { Query } from 'firebase-admin/firestore';
+import { Query, Timestamp } from 'firebase-admin/firestore';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { db } from '../../dev/services/adminSdk';
 import { TokenRefusedError } from '../../functions/src/notifications/createPushGateway';
+import { CURSOR_PATH } from '../../functions/src/notifications/enqueueChanges';
+import { sendDueNotifications } from '../../functions/src/notifications/sendDueNotifications';
 import { readServerDocument } from '../support/seedPractice';
 import { JOB_TIME, seedPushPractice } from '../support/seedPushPractice';
 
@@ -119,4 +121,16 @@ test('the queries of a run return neither delivered nor future events', async ()
   );
   expect(snapshots).toHaveLength(4);
   expect(sumBy(snapshots, 'size')).toBe(0);
+});
+
+// The only run without runNotificationJob's practiceId filter, so the index check sees its queries.
+test('a run over all practices moves the cursor to the server time', async () => {
+  // With this cursor and `now`, the job finds no document of another test.
+  const futureTime = Date.parse('9999-01-01T00:00Z');
+  await db.doc(CURSOR_PATH).set({ readAt: Timestamp.fromMillis(futureTime) });
+
+  await sendDueNotifications({ db, pushGateway: practice.pushGateway, now: 0 });
+
+  const cursor = await db.doc(CURSOR_PATH).get();
+  expect(cursor.get('readAt').toMillis()).toBeLessThanOrEqual(Date.now());
 });
