@@ -5,7 +5,11 @@ import { PATIENT_CHILD_COLLECTIONS } from '@nextword/domain/tombstones';
 import { z } from 'zod';
 import { requireActiveMember, requireDocument } from '../common/access.js';
 import { writeAuditEntry } from '../common/audit.js';
-import { buildSyncFields, queryPractice } from '../common/documents.js';
+import {
+  buildSyncFields,
+  queryPatientRecords,
+  readReferences,
+} from '../common/documents.js';
 import { createRejection, parseInput } from '../common/errors.js';
 import { writeTombstone } from '../common/tombstones.js';
 import { requireActiveLocation } from './activeLocation.js';
@@ -18,19 +22,6 @@ const inputSchema = z.object({
   baseUpdatedAt: z.number().nonnegative(),
   previousMutationIds: z.array(z.string()),
 });
-
-async function readChildReferences(db, patient, transaction) {
-  const snapshots = await Promise.all(
-    PATIENT_CHILD_COLLECTIONS.map(collectionName =>
-      transaction.get(
-        queryPractice(db, collectionName, patient.practiceId)
-          .where('patientId', '==', patient.id)
-          .select(),
-      ),
-    ),
-  );
-  return snapshots.flatMap(snapshot => snapshot.docs.map(child => child.ref));
-}
 
 /** Replays a queued move. Returns `{ status }`: 'committed' or 'conflict'. */
 export function handleMovePatient(context, input) {
@@ -62,7 +53,12 @@ export function handleMovePatient(context, input) {
       db.doc(`locations/${locationId}`),
       transaction,
     );
-    const childReferences = await readChildReferences(db, patient, transaction);
+    const childReferences = await readReferences(
+      PATIENT_CHILD_COLLECTIONS.map(collectionName =>
+        queryPatientRecords(db, collectionName, patient),
+      ),
+      transaction,
+    );
 
     transaction.update(reference, {
       locationId,

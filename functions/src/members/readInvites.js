@@ -12,6 +12,7 @@ import {
   queryPractice,
   readDocument,
   readDocuments,
+  readPractice,
 } from '../common/documents.js';
 import { parseInput } from '../common/errors.js';
 
@@ -29,7 +30,7 @@ export async function readInvitedMember(
 }
 
 async function readPracticeName(db, { practiceId }) {
-  const practice = await readDocument(db.doc(`practices/${practiceId}`));
+  const practice = await readPractice(db, practiceId);
   return practice?.name ?? null;
 }
 

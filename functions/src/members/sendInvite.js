@@ -6,8 +6,8 @@ import { requireAdmin, requireDocument } from '../common/access.js';
 import { writeAuditEntry } from '../common/audit.js';
 import {
   queryPractice,
-  readDocument,
   readDocuments,
+  readPractice,
   serializeDocument,
 } from '../common/documents.js';
 import { createRejection, parseInput } from '../common/errors.js';
@@ -37,9 +37,7 @@ async function enforceInviteRateLimits(context, practiceId, email) {
 
 /** The invite is stored first, so a delivery failure has its own code that says so. */
 async function sendInviteEmail(context, inviter, member) {
-  const practice = await readDocument(
-    context.db.doc(`practices/${inviter.practiceId}`),
-  );
+  const practice = await readPractice(context.db, inviter.practiceId);
   const email = buildInviteEmail({
     inviter,
     practice,

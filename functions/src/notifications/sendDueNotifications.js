@@ -12,6 +12,7 @@ import {
   queryPractice,
   readDocument,
   readDocuments,
+  readPractice,
 } from '../common/documents.js';
 import { logError } from '../common/errors.js';
 import { deliverEvent } from './deliverEvent.js';
@@ -22,9 +23,7 @@ import { readDueEntries, rescheduleEntry } from './eventQueue.js';
 function createPracticeReaders({ db, now }) {
   return {
     readCalendar: memoize(async practiceId => {
-      const { timeZone, expiryWarnDays } = await readDocument(
-        db.doc(`practices/${practiceId}`),
-      );
+      const { timeZone, expiryWarnDays } = await readPractice(db, practiceId);
       return {
         today: getCalendarDate(now, timeZone),
         timeZone,

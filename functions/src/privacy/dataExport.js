@@ -1,10 +1,6 @@
 // What the patient export and the account export share.
 import { getCalendarDate } from '@nextword/domain/dates';
-import {
-  queryPractice,
-  readDocument,
-  readDocuments,
-} from '../common/documents.js';
+import { queryPractice, readDocuments } from '../common/documents.js';
 import { writeWorkbook } from '../spreadsheets/writeWorkbook.js';
 import { EXPORT_LABELS } from './labels/index.js';
 
@@ -33,10 +29,6 @@ export function createFormatter({ language }, { timeZone }) {
       }),
     formatAction: action => labels.auditActions[action] ?? action,
   };
-}
-
-export function readPractice(db, member) {
-  return readDocument(db.doc(`practices/${member.practiceId}`));
 }
 
 /** Returns a Map from id to name for the practice's members, locations or therapists. */

@@ -1,10 +1,14 @@
 import { requireAccount } from '../auth/accounts.js';
 import { writeAuditEntry } from '../common/audit.js';
-import { buildSyncFields, readDocuments } from '../common/documents.js';
+import {
+  buildSyncFields,
+  queryMemberRecords,
+  readDocuments,
+  readReferences,
+} from '../common/documents.js';
 import { requireNotLastAdmin } from '../members/lastAdmin.js';
 import { writeAccountDeletion } from './accountDeletion.js';
-import { PUSH_COLLECTIONS, readReferences } from './documentDeletion.js';
-import { queryMemberRecords } from './memberRecords.js';
+import { PUSH_COLLECTIONS } from './documentDeletion.js';
 
 function readMemberReferences(db, transaction, members, collectionNames) {
   const queries = members.flatMap(member =>

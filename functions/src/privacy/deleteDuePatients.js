@@ -7,10 +7,14 @@ import {
 } from '@nextword/domain/retention';
 import { z } from 'zod';
 import { requireAdmin } from '../common/access.js';
-import { readDocument, readDocuments } from '../common/documents.js';
+import {
+  queryPatientRecords,
+  readDocument,
+  readDocuments,
+  readPractice,
+} from '../common/documents.js';
 import { parseInput } from '../common/errors.js';
 import { deletePatients } from './patientDeletion.js';
-import { queryPatientRecords } from './patientRecords.js';
 
 const inputSchema = z.object({
   patientIds: z.array(documentIdSchema).min(1).max(MAX_PATIENTS_PER_DELETION),
@@ -43,10 +47,7 @@ export function handleDeleteDuePatients(context, input) {
   return db.runTransaction(async transaction => {
     const member = await requireAdmin(context, transaction);
     const { patientIds } = parseInput(inputSchema, input);
-    const practice = await readDocument(
-      db.doc(`practices/${member.practiceId}`),
-      transaction,
-    );
+    const practice = await readPractice(db, member.practiceId, transaction);
     const results = await Promise.all(
       [...new Set(patientIds)].map(patientId =>
         findDuePatient(context, transaction, practice, patientId),

@@ -1,6 +1,6 @@
 import { requireAdmin } from '../common/access.js';
 import { deletePatients } from './patientDeletion.js';
-import { requirePatient } from './patientRecords.js';
+import { requirePatient } from './requirePatient.js';
 
 export async function handleDeletePatient(context, input) {
   const { db } = context;

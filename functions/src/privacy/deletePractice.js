@@ -4,12 +4,13 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { requireAdmin } from '../common/access.js';
 import {
   queryPractice,
-  readDocument,
+  readPractice,
+  readReferences,
   serializeDocument,
 } from '../common/documents.js';
 import { logError, parseInput } from '../common/errors.js';
 import { writeAccountDeletion } from './accountDeletion.js';
-import { deleteQueryResults, readReferences } from './documentDeletion.js';
+import { deleteQueryResults } from './documentDeletion.js';
 
 // Longer than any function's timeout, so the final pass also finds what a running import wrote.
 const FINAL_PASS_DELAY_MS = 15 * MINUTE_MS;
@@ -19,10 +20,7 @@ function beginPracticeDeletion(context, input) {
   const { db, now } = context;
   return db.runTransaction(async transaction => {
     const { practiceId } = await requireAdmin(context, transaction);
-    const practice = await readDocument(
-      db.doc(`practices/${practiceId}`),
-      transaction,
-    );
+    const practice = await readPractice(db, practiceId, transaction);
     parseInput(createPracticeDeletionSchema(practice.name), input);
     const memberReferences = await readReferences(
       [queryPractice(db, 'members', practiceId)],

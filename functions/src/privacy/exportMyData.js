@@ -4,16 +4,18 @@ import sortBy from 'lodash/sortBy.js';
 import { requireAccount } from '../auth/accounts.js';
 import { requireActiveMember } from '../common/access.js';
 import { saveAuditEntry } from '../common/audit.js';
-import { readDocuments } from '../common/documents.js';
+import {
+  queryMemberRecords,
+  readDocuments,
+  readPractice,
+} from '../common/documents.js';
 import {
   buildFieldSheet,
   buildTableSheet,
   createFormatter,
   readNames,
-  readPractice,
   writeExportFile,
 } from './dataExport.js';
-import { queryMemberRecords } from './memberRecords.js';
 
 // The member can take this file out of the practice, so a patient appears only as an id.
 const ACTIVITY_COLUMNS = { at: 'dateTime', action: 'text', patientId: 'text' };
@@ -76,7 +78,7 @@ export async function handleExportMyData(context) {
   const member = await requireActiveMember(context);
   const [account, practice, locationNames] = await Promise.all([
     requireAccount(context),
-    readPractice(db, member),
+    readPractice(db, member.practiceId),
     readNames(db, 'locations', member.practiceId),
   ]);
   const [therapists, auditEntries, contacts] = await Promise.all(

@@ -1,14 +1,13 @@
 import { requireAdmin } from '../common/access.js';
 import { saveAuditEntry } from '../common/audit.js';
-import { readDocuments } from '../common/documents.js';
 import {
-  createFormatter,
-  readNames,
+  queryPatientRecords,
+  readDocuments,
   readPractice,
-  writeExportFile,
-} from './dataExport.js';
-import { queryPatientRecords, requirePatient } from './patientRecords.js';
+} from '../common/documents.js';
+import { createFormatter, readNames, writeExportFile } from './dataExport.js';
 import { buildPatientSheets } from './patientSheets.js';
+import { requirePatient } from './requirePatient.js';
 
 async function readPatientRecords(db, patient) {
   const [prescriptions, contacts, auditEntries] = await Promise.all(
@@ -37,7 +36,8 @@ export async function handleExportPatientData(context, input) {
   const { db, now } = context;
   const member = await requireAdmin(context);
   const patient = await requirePatient(db, member, input);
-  const formatter = createFormatter(member, await readPractice(db, member));
+  const practice = await readPractice(db, member.practiceId);
+  const formatter = createFormatter(member, practice);
   const sheets = buildPatientSheets(
     formatter,
     await readPatientRecords(db, patient),

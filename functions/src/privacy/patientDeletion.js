@@ -1,8 +1,8 @@
 import { PATIENT_CHILD_COLLECTIONS } from '@nextword/domain/tombstones';
 import { writeAuditEntry } from '../common/audit.js';
+import { queryPatientRecords, readReferences } from '../common/documents.js';
 import { writeTombstone } from '../common/tombstones.js';
-import { PUSH_COLLECTIONS, readReferences } from './documentDeletion.js';
-import { queryPatientRecords } from './patientRecords.js';
+import { PUSH_COLLECTIONS } from './documentDeletion.js';
 
 const DEPENDENT_COLLECTIONS = [
   ...PATIENT_CHILD_COLLECTIONS,

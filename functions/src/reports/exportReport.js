@@ -10,8 +10,8 @@ import { requireAdmin, requireDocument } from '../common/access.js';
 import { saveAuditEntry } from '../common/audit.js';
 import {
   queryPractice,
-  readDocument,
   readDocuments,
+  readPractice,
 } from '../common/documents.js';
 import { parseInput } from '../common/errors.js';
 import { buildFileName } from '../spreadsheets/buildFileName.js';
@@ -41,7 +41,7 @@ export async function handleExportReport(context, input) {
     locationId &&
     (await requireDocument(member, db.doc(`locations/${locationId}`)));
   const [{ timeZone }, patients] = await Promise.all([
-    readDocument(db.doc(`practices/${member.practiceId}`)),
+    readPractice(db, member.practiceId),
     readPatients(db, member.practiceId, locationId),
   ]);
 

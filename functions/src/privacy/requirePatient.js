@@ -1,7 +1,6 @@
 import { documentIdSchema } from '@nextword/domain/fieldSchemas';
 import { z } from 'zod';
 import { requireDocument } from '../common/access.js';
-import { queryPractice } from '../common/documents.js';
 import { parseInput } from '../common/errors.js';
 
 const inputSchema = z.object({ patientId: documentIdSchema });
@@ -10,12 +9,4 @@ const inputSchema = z.object({ patientId: documentIdSchema });
 export function requirePatient(db, member, input, transaction) {
   const { patientId } = parseInput(inputSchema, input);
   return requireDocument(member, db.doc(`patients/${patientId}`), transaction);
-}
-
-export function queryPatientRecords(db, collectionName, patient) {
-  return queryPractice(db, collectionName, patient.practiceId).where(
-    'patientId',
-    '==',
-    patient.id,
-  );
 }
