@@ -55,6 +55,14 @@ test('pickWorkbook returns null when the user cancels', async () => {
   expect(await files.pickWorkbook()).toBeNull();
 });
 
+test('pickWorkbook rejects when the picker fails', async () => {
+  pick.mockRejectedValue({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+
+  await expect(files.pickWorkbook()).rejects.toMatchObject({
+    code: 'file_unreadable',
+  });
+});
+
 test('pickWorkbook rejects when the file cannot be copied', async () => {
   keepLocalCopy.mockResolvedValue([
     { status: 'error', copyError: 'Not downloaded' },
@@ -92,6 +100,27 @@ test('a shared file is deleted after 10 minutes', async () => {
   await jest.advanceTimersByTimeAsync(10 * 60 * 1000);
 
   expect(findPaths('/')).toEqual([]);
+});
+
+test('a file that could not be shared is deleted after 10 minutes', async () => {
+  Share.open.mockRejectedValue(new Error('No activity found'));
+  await expect(files.shareWorkbook(WORKBOOK)).rejects.toThrow(
+    'No activity found',
+  );
+
+  await jest.advanceTimersByTimeAsync(10 * 60 * 1000);
+
+  expect(findPaths('/')).toEqual([]);
+});
+
+test('a second export restarts the 10 minutes', async () => {
+  await files.shareWorkbook(WORKBOOK);
+  await jest.advanceTimersByTimeAsync(9 * 60 * 1000);
+
+  await files.shareWorkbook(WORKBOOK);
+  await jest.advanceTimersByTimeAsync(9 * 60 * 1000);
+
+  expect(findPaths('/')).toEqual(['/cache/exports/Süd.xlsx']);
 });
 
 test('deleteTemporaryFiles deletes a shared file at once', async () => {

@@ -18,6 +18,16 @@ test('subscribe passes the link of a warm start to the listener', () => {
   expect(listener.mock.calls).toEqual([['nextword://invite']]);
 });
 
+test('unsubscribing removes the native subscription', () => {
+  const remove = jest.fn();
+  Linking.addEventListener.mockReturnValueOnce({ remove });
+  const unsubscribe = links.subscribe(jest.fn());
+
+  unsubscribe();
+
+  expect(remove).toHaveBeenCalledTimes(1);
+});
+
 test('openUrl rejects if no app handles the link', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
 

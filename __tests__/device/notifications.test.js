@@ -27,9 +27,14 @@ async function loadAdapter({
     getInitialNotification: async () => initialNotification,
     getNotificationSettings: async () => settings,
     requestPermission: async () => ({ ...settings, authorizationStatus: 1 }),
+    getTriggerNotificationIds: async () => ['reminder-1'],
+    cancelAllNotifications: jest.fn(async () => {}),
+    cancelDisplayedNotification: jest.fn(async () => {}),
+    cancelTriggerNotification: jest.fn(async () => {}),
     createChannels: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async () => {}),
     displayNotification: jest.fn(async () => {}),
+    openAlarmPermissionSettings: jest.fn(async () => {}),
     openNotificationSettings: jest.fn(async () => {}),
   };
   reactNative.Platform.OS = platform;
@@ -91,6 +96,31 @@ test.each([
   },
 );
 
+test('getScheduledIds returns the ids of the triggers', async () => {
+  const { adapter } = await loadAdapter();
+
+  expect(await adapter.getScheduledIds()).toEqual(['reminder-1']);
+});
+
+test.each([
+  ['cancelScheduled', 'cancelTriggerNotification'],
+  ['cancelDisplayed', 'cancelDisplayedNotification'],
+])('%s passes the id to %s', async (functionName, nativeFunctionName) => {
+  const { adapter, nativeModule } = await loadAdapter({ platform: 'ios' });
+
+  await adapter[functionName]('reminder-1');
+
+  expect(nativeModule[nativeFunctionName]).toHaveBeenCalledWith('reminder-1');
+});
+
+test('cancelAll cancels scheduled and displayed notifications', async () => {
+  const { adapter, nativeModule } = await loadAdapter();
+
+  await adapter.cancelAll();
+
+  expect(nativeModule.cancelAllNotifications).toHaveBeenCalledTimes(1);
+});
+
 test('display uses the channel of its kind, the small icon and a press action', async () => {
   const { adapter, nativeModule } = await loadAdapter();
 
@@ -123,6 +153,18 @@ test.each([
     expect(adapter.store.getState().isPermissionGranted).toBe(true);
   },
 );
+
+test('a denied request stores that the permission is missing', async () => {
+  const { adapter, nativeModule, settings } = await loadAdapter();
+  nativeModule.requestPermission = async () => ({
+    ...settings,
+    authorizationStatus: 0,
+  });
+
+  await adapter.requestPermission();
+
+  expect(adapter.store.getState().isPermissionGranted).toBe(false);
+});
 
 test('the permission is read again on return to the foreground', async () => {
   const { adapter, reactNative, settings } = await loadAdapter();
@@ -182,4 +224,12 @@ test('openSettings opens the app’s settings on iOS', async () => {
   await adapter.openSettings();
 
   expect(reactNative.Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('openExactAlarmSettings opens the alarm settings on Android', async () => {
+  const { adapter, nativeModule } = await loadAdapter();
+
+  await adapter.openExactAlarmSettings();
+
+  expect(nativeModule.openAlarmPermissionSettings).toHaveBeenCalledTimes(1);
 });
