@@ -1,11 +1,10 @@
-import { generateId } from '../../dev/seed/documentBuilders';
-import { findOrCreateAccount } from '../../functions/src/auth/accounts';
 import { handleCreatePractice } from '../../functions/src/auth/createPractice';
 import {
   createHandlerContext,
   getRejectionCode,
 } from '../support/createHandlerContext';
 import { decodeToken } from '../support/decodeToken';
+import { createAccountContext } from '../support/seedInvite';
 import { readServerDocument, seedPractice } from '../support/seedPractice';
 
 const INPUT = {
@@ -16,17 +15,9 @@ const INPUT = {
   timeZone: 'Europe/Vienna',
 };
 
-async function createNewUserContext() {
-  const account = await findOrCreateAccount(
-    createHandlerContext(null),
-    `${generateId()}@nextword.test`,
-  );
-  return createHandlerContext({ authUserId: account.id, id: null });
-}
-
 test('the creator becomes an active admin', async () => {
   const { memberId } = await handleCreatePractice(
-    await createNewUserContext(),
+    await createAccountContext(),
     INPUT,
   );
 
@@ -40,7 +31,7 @@ test('the creator becomes an active admin', async () => {
 
 test('the practice starts with the default settings', async () => {
   const { token } = await handleCreatePractice(
-    await createNewUserContext(),
+    await createAccountContext(),
     INPUT,
   );
 
@@ -78,7 +69,7 @@ test.each([
   { timeZone: 'Europe/Nowhere' },
   { language: 'fr' },
 ])('the input %j is rejected', async fields => {
-  const context = await createNewUserContext();
+  const context = await createAccountContext();
 
   expect(
     await getRejectionCode(

@@ -11,15 +11,12 @@ import {
   getRejectionCode,
 } from '../support/createHandlerContext';
 import { decodeToken } from '../support/decodeToken';
+import { generateEmail } from '../support/seedInvite';
 import { seedPractice } from '../support/seedPractice';
 
 jest.mock('firebase-functions/logger');
 
 const startTime = Date.now();
-
-function generateEmail() {
-  return `${generateId()}@nextword.test`;
-}
 
 function createContextAt(elapsedMinutes, overrides) {
   return createHandlerContext(null, {

@@ -7,6 +7,7 @@ import {
 } from '../../support/createHandlerContext';
 import { findTextOnServer } from '../../support/findStoredText';
 import { addPushRecords } from '../../support/privacyFixtures';
+import { generateEmail } from '../../support/seedInvite';
 import { readServerDocument, seedPractice } from '../../support/seedPractice';
 
 function deleteAccount(member) {
@@ -87,7 +88,7 @@ test('deleteAccount also deletes a disabled membership of an earlier practice', 
 test('an account that never joined a practice can be deleted', async () => {
   const account = await findOrCreateAccount(
     createHandlerContext(null),
-    `${generateId()}@nextword.test`,
+    generateEmail(),
   );
 
   await deleteAccount({ id: null, authUserId: account.id });

@@ -13,6 +13,7 @@ import {
 import { handleDeletePractice } from '../../../functions/src/privacy/deletePractice';
 import { handleImportPatients } from '../../../functions/src/spreadsheets/importPatients';
 import { createHandlerContext } from '../../support/createHandlerContext';
+import { generateEmail } from '../../support/seedInvite';
 import { seedPractice } from '../../support/seedPractice';
 
 jest.mock('firebase-functions/logger');
@@ -113,7 +114,7 @@ test('a job passes its exception to the platform without patient data', async ()
 });
 
 test('a refused e-mail is reported without its sign-in code and address', async () => {
-  const email = `${generateId()}@nextword.test`;
+  const email = generateEmail();
   const send = jest.fn(message => Promise.reject(new Error(inspect(message))));
 
   const { code, output } = await captureFailure(
@@ -132,7 +133,7 @@ test('a refused sign-in code is reported without its digits', async () => {
   const { output } = await captureFailure(
     handleVerifyCode,
     createHandlerContext(null),
-    { email: `${generateId()}@nextword.test`, code: '482913' },
+    { email: generateEmail(), code: '482913' },
   );
 
   expect(output).toContain('Verification failed');
