@@ -23,7 +23,7 @@ export function receivePushMessages(
       api.callFunction('registerPushToken').catch(scheduleRetry);
       return;
     }
-    // No filter on the token: a sign-out on another phone clears it while messages still wait.
+    // No filter on the token: messages that were sent to an earlier one can still be waiting.
     const filters = [
       ['practiceId', '==', practiceId],
       ['memberId', '==', memberId],
