@@ -48,7 +48,7 @@ export function createApi({ options, emulator, authPersistence, appName }) {
 
   return {
     ...createAuthApi(auth),
-    ...createReadApi(firestore, liteFirestore),
+    ...createReadApi(liteFirestore),
     ...createListenerApi(firestore),
     ...createWriteApi(firestore),
 

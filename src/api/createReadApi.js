@@ -1,7 +1,8 @@
 import { deserializeSnapshot } from '@nextword/domain/timestampFields';
-import { doc, getDocFromServer } from 'firebase/firestore';
 import {
+  doc,
   documentId,
+  getDoc,
   getDocs,
   limit,
   orderBy,
@@ -17,21 +18,22 @@ function buildPageToken(snapshot, timestampField) {
   return { seconds, nanoseconds, id: snapshot.id };
 }
 
-/** Pages use Firestore Lite: the full SDK indexes and caches each result, which is much slower. */
-export function createReadApi(firestore, liteFirestore) {
-  /** Returns the server's copy of a document, or null. getDoc can return an outdated copy. */
+/**
+ * Reads use Firestore Lite, which always asks the server. The full SDK can answer from an open
+ * listener, and it indexes and caches each result, which is much slower.
+ */
+export function createReadApi(liteFirestore) {
+  /** Returns the document, or null if it does not exist. */
   async function getDocument(collectionName, id) {
     return deserializeSnapshot(
-      await sendRequest(() =>
-        getDocFromServer(doc(firestore, collectionName, id)),
-      ),
+      await sendRequest(() => getDoc(doc(liteFirestore, collectionName, id))),
     );
   }
 
   /** Returns `{ documents, nextPageToken }` in the order of `timestampField`. See buildQuery. */
   async function getPage(
     querySpec,
-    { timestampField, direction = 'asc', pageSize, pageToken },
+    { timestampField, direction = 'asc', pageSize, pageToken, timeoutMs },
   ) {
     const constraints = [
       orderBy(timestampField, direction),
@@ -46,8 +48,9 @@ export function createReadApi(firestore, liteFirestore) {
         ),
       );
     }
-    const { docs } = await sendRequest(() =>
-      getDocs(buildLiteQuery(liteFirestore, querySpec, ...constraints)),
+    const { docs } = await sendRequest(
+      () => getDocs(buildLiteQuery(liteFirestore, querySpec, ...constraints)),
+      timeoutMs,
     );
     return {
       documents: docs.map(deserializeSnapshot),

@@ -30,12 +30,9 @@ export function requireUnchangedAccess(member, liveMember) {
   }
 }
 
-/** Asks the server whether the access is unchanged. Its listener would answer a plain read. */
+/** Asks the server whether the access is unchanged. */
 export async function confirmAccess({ api, member }) {
-  const liveMember = await api.runTransaction(transaction =>
-    transaction.get('members', member.id),
-  );
-  requireUnchangedAccess(member, liveMember);
+  requireUnchangedAccess(member, await api.getDocument('members', member.id));
 }
 
 /** Returns the live member document, after renewing the token if its claims are out of date. */
