@@ -92,7 +92,7 @@ test('an interrupted first sync continues after its last stored page', async () 
     updatedAt: Date.now(),
   };
   await writeDocuments({
-    therapists: Array.from({ length: 201 }, () => buildTherapist(fields)),
+    therapists: Array.from({ length: 1001 }, () => buildTherapist(fields)),
   });
   const phone = await createSignedInPhone(practice.admin);
   const firstApi = phone.createApi();
@@ -103,7 +103,7 @@ test('an interrupted first sync continues after its last stored page', async () 
         ? new Promise(() => {})
         : firstApi.getPage(querySpec, options),
   });
-  await waitUntil(() => getRecords(firstClient, 'therapists').length === 200);
+  await waitUntil(() => getRecords(firstClient, 'therapists').length === 1000);
   await firstClient.stop();
   const api = phone.createApi();
   const getPage = jest.spyOn(api, 'getPage');
@@ -111,7 +111,7 @@ test('an interrupted first sync continues after its last stored page', async () 
   const client = await startClient(phone, api);
   await waitForFirstSync(client);
 
-  expect(getRecords(client, 'therapists')).toHaveLength(201);
+  expect(getRecords(client, 'therapists')).toHaveLength(1001);
   expect(
     getPage.mock.calls.filter(
       ([{ collectionName }]) => collectionName === 'therapists',

@@ -2,7 +2,10 @@ import { MINUTE_MS } from '@nextword/domain/dates';
 import { LOCATION_COLLECTIONS, putIfChanged, upsertDocuments } from './cache';
 import { startListener } from './startListener';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 1000;
+
+// A page can be 2 MB. The heartbeat detects a connection that hangs sooner than this.
+const PAGE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 // Commits can arrive out of timestamp order, by up to this much.
 const CURSOR_OVERLAP_MS = MINUTE_MS;
@@ -66,6 +69,7 @@ async function syncCollection(connection, source, queriedAt) {
           timestampField: 'updatedAt',
           pageSize: PAGE_SIZE,
           pageToken,
+          timeoutMs: PAGE_TIMEOUT_MS,
         },
       ),
     );
