@@ -33,7 +33,7 @@ const selectPatientSort = createSelector(
 );
 
 /** (state, locationId, sortOrder) */
-const selectSortedLocationPatients = createSelector(
+export const selectSortedLocationPatients = createSelector(
   [selectLocationPatients, selectPatientSort],
   (patients, sortPatients) => sortPatients(patients),
 );
