@@ -8,8 +8,9 @@ const UNCOMPILED_PACKAGES =
   '(@?react-native|@react-navigation|@shopify|@notifee|@op-engineering)';
 
 module.exports = {
-  // The emulators share the cores with the workers.
-  maxWorkers: 2,
+  // The Firestore emulator sends each commit to every listener of that collection, in any practice,
+  // so parallel tests disturb each other.
+  maxWorkers: 1,
   workerIdleMemoryLimit: '1GB',
   testSequencer: '<rootDir>/__tests__/support/BrowserLastSequencer.js',
   testTimeout: 120000,

@@ -1,6 +1,4 @@
 import { buildClaims } from '@nextword/domain/access';
-import { setLogLevel } from 'firebase/firestore';
-import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import { createFakeDatabase } from '../../dev/fakes/createFakeDatabase';
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { generateId } from '../../dev/seed/documentBuilders';
@@ -9,12 +7,9 @@ import { FIREBASE_CONFIG, HOST, PORTS } from '../../dev/services/settings';
 import { createApi } from '../../src/api/createApi';
 import { createAuthPersistence } from '../../src/api/createAuthPersistence';
 import { writeSecureRecord } from '../../src/session/secureRecords';
+import './recordFirestoreErrors';
 import { registerCleanup } from './registerCleanup';
 import { startProxy } from './startProxy';
-
-// Firestore logs each lost connection and each denial, which tests cause on purpose.
-setLogLevel('silent');
-setLiteLogLevel('silent');
 
 /** Returns a simulated phone: fake adapters whose data outlasts the app, and its own network. */
 export async function createPhone(deviceOptions) {
