@@ -71,6 +71,25 @@ test('the log can be filtered by patient', async () => {
   expect(await app.findByText('Patient opened')).toBeOnTheScreen();
 });
 
+test('the member filter and the patient filter combine', async () => {
+  const practice = await seedPractice();
+  const staff = await practice.addStaff();
+  const patient = await practice.addPatient();
+  await addAuditEntries(staff, [{ patientId: patient.id, at: 1000 }]);
+  await addAuditEntries(practice.admin, [
+    { patientId: patient.id, at: 2000 },
+    { action: 'member_updated', entityId: staff.id, at: 3000 },
+  ]);
+  const app = await renderAuditLog(practice);
+
+  await app.press('Whole team');
+  await app.press('Anna Roth', 'radio');
+  await app.press('All patients');
+  await app.press(/15\.03\.2021/);
+
+  expect(await app.findByText('1 entry')).toBeOnTheScreen();
+});
+
 test('an entry filters the log by its patient until the filter is removed', async () => {
   const app = await renderAuditLog(await seedAuditLog());
   await app.press('Patient deleted');
