@@ -3,7 +3,7 @@ import { AppError } from '../utils/AppError';
 import { sendRequest } from './errors';
 
 export function createAuthApi(auth) {
-  async function readClaims() {
+  async function readClaims({ forceRefresh }) {
     await auth.authStateReady();
     if (!auth.currentUser) {
       throw new AppError(
@@ -11,13 +11,21 @@ export function createAuthApi(auth) {
         'Firebase Authentication has no currentUser',
       );
     }
-    const { claims } = await auth.currentUser.getIdTokenResult();
+    const { claims } = await auth.currentUser.getIdTokenResult(forceRefresh);
     return claims;
   }
 
   return {
     signIn: token => sendRequest(() => signInWithCustomToken(auth, token)),
     signOut: () => signOut(auth),
-    getClaims: () => sendRequest(readClaims),
+    getClaims: () => sendRequest(() => readClaims({ forceRefresh: false })),
+
+    /** Returns the issue time of a new ID token. The phone's clock can be wrong. */
+    async fetchServerTime() {
+      const { iat } = await sendRequest(() =>
+        readClaims({ forceRefresh: true }),
+      );
+      return iat * 1000;
+    },
   };
 }

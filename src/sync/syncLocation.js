@@ -95,13 +95,14 @@ async function syncCollection(connection, source, queriedAt) {
   );
 }
 
-/** Downloads a location page by page the first time, and then listens to its changes. */
-export async function syncLocation(connection, locationId) {
-  // The phone's clock can be wrong. The ID token's issue time is a server time that has passed.
-  const { iat } = await connection.api.getClaims();
-  await Promise.all(
+/**
+ * Downloads a location page by page the first time, and then listens to its changes.
+ * `queriedAt` is a server time that has passed.
+ */
+export function syncLocation(connection, locationId, queriedAt) {
+  return Promise.all(
     LOCATION_COLLECTIONS.map(collectionName =>
-      syncCollection(connection, { locationId, collectionName }, iat * 1000),
+      syncCollection(connection, { locationId, collectionName }, queriedAt),
     ),
   );
 }

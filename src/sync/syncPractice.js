@@ -50,6 +50,8 @@ function syncWholeCollection(connection, collectionName, onDocuments) {
 
 /** Opens every listener, and resolves when the cache has caught up with the server. */
 export async function syncPractice(connection) {
+  // This comes before the listeners, because a new token restarts their stream.
+  const serverTime = await connection.api.fetchServerTime();
   const locationSyncs = new Map();
 
   function syncNewLocations(locations) {
@@ -57,7 +59,7 @@ export async function syncPractice(connection) {
       if (hasLocationAccess(connection.member, id) && !locationSyncs.has(id)) {
         locationSyncs.set(
           id,
-          syncLocation(connection, id).catch(connection.fail),
+          syncLocation(connection, id, serverTime).catch(connection.fail),
         );
       }
     }
