@@ -34,6 +34,20 @@ test('an admin can switch to a new location at once', async () => {
   expect(await app.findByText('No patients yet')).toBeOnTheScreen();
 });
 
+test('a new location that sorts first does not become the current one', async () => {
+  const app = await renderLocationsScreen();
+  await app.press('Add location');
+  await saveLocationName(app, 'Altstadt');
+  await app.findByText('Altstadt');
+
+  await app.press('Back');
+  await app.press('Dashboard', 'tab');
+
+  expect(
+    await app.findByRole('button', { name: 'Location: Centre' }),
+  ).toBeOnTheScreen();
+});
+
 test('a taken name is reported beside the field', async () => {
   const app = await renderLocationsScreen();
   await app.press('Add location');

@@ -1,23 +1,34 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocationOptions } from '../../hooks/useLocationOptions';
-import { useSelector, useSync } from '../../hooks/useSync';
+import { useLocationSwitch } from '../../hooks/useLocationSwitch';
+import { useSelector } from '../../hooks/useSync';
 import { selectCurrentLocationId } from '../../store/locationSelectors';
+import { selectPreference } from '../../store/practiceSelectors';
 import { spacing } from '../../theme';
 import { Icon, OptionSheet, Text, Touchable } from '../ui';
 
+/** The default is the first location by name, so adding or renaming one would otherwise change it. */
+function useStoredDefaultLocation(locationId) {
+  const storedId = useSelector(selectPreference, 'locationId');
+  const storeLocation = useEffectEvent(useLocationSwitch());
+
+  useEffect(() => {
+    if (locationId && !storedId) {
+      storeLocation(locationId);
+    }
+  }, [locationId, storedId]);
+}
+
 export function LocationSwitcher() {
   const { t } = useTranslation();
-  const sync = useSync();
   const options = useLocationOptions();
   const locationId = useSelector(selectCurrentLocationId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [selectLocation] = useAsyncAction(id =>
-    sync.setPreference('locationId', id),
-  );
+  const switchLocation = useLocationSwitch();
   const selectedOption = options.find(option => option.value === locationId);
+  useStoredDefaultLocation(locationId);
 
   if (!selectedOption) {
     return null;
@@ -45,7 +56,7 @@ export function LocationSwitcher() {
           title={t('fields.locationId')}
           options={options}
           value={locationId}
-          onChange={selectLocation}
+          onChange={switchLocation}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
