@@ -154,6 +154,29 @@ test('a known location name needs no choice', async () => {
   expect(await finishImport()).toMatchObject([{ locationId: north.id }]);
 });
 
+test.each([
+  ['North', ['North', 'North']],
+  ['All locations', ['Centre', 'North']],
+])(
+  'the waiting list opens at %s after an import to %j',
+  async (expectedLocation, [firstLocation, secondLocation]) => {
+    await openPreview({
+      List: [
+        ['Last name', 'First name', 'Location'],
+        ['Brandt', 'Karl', firstLocation],
+        ['Demir', 'Elif', secondLocation],
+      ],
+    });
+    await finishImport();
+
+    await app.press('Open waiting list');
+
+    expect(
+      await app.findByRole('button', { name: `Location: ${expectedLocation}` }),
+    ).toBeOnTheScreen();
+  },
+);
+
 test('an unknown location name must be mapped', async () => {
   await openPreview({
     List: [

@@ -3,6 +3,7 @@ import {
   groupLocationNames,
 } from '@nextword/domain/importMapping';
 import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
 import { useMemo, useState } from 'react';
 import { z } from 'zod';
 import {
@@ -32,6 +33,7 @@ function createSchema(unmatchedGroups) {
 /**
  * Returns the form that confirms the import of `patients`. Its field `locationChoices` holds a
  * `[key, locationId]` pair for each of `unmatchedGroups`, the blank and unknown location names.
+ * `onImported` receives `{ addedCount, locationIds }`.
  */
 export function useImportForm(patients, onImported) {
   const api = useApi();
@@ -47,20 +49,25 @@ export function useImportForm(patients, onImported) {
   );
   const [matchedGroups, unmatchedGroups] = partition(groups, 'locationId');
 
-  function importPatients({ locationChoices, consent }) {
-    const locationIds = new Map([
+  async function importPatients({ locationChoices, consent }) {
+    const locationIdsByKey = new Map([
       ...locationChoices,
       ...matchedGroups.map(({ key, locationId }) => [key, locationId]),
     ]);
+    const newPatients = patients.map(({ locationName, ...patient }) => ({
+      ...patient,
+      locationId: locationIdsByKey.get(getLocationKey(locationName)),
+    }));
     setIsImporting(true);
-    return callFunction('importPatients', {
+    const { addedCount } = await callFunction('importPatients', {
       importId,
       consent,
-      patients: patients.map(({ locationName, ...patient }) => ({
-        ...patient,
-        locationId: locationIds.get(getLocationKey(locationName)),
-      })),
+      patients: newPatients,
     }).finally(() => setIsImporting(false));
+    return {
+      addedCount,
+      locationIds: uniq(newPatients.map(patient => patient.locationId)),
+    };
   }
 
   const form = useSaveForm({

@@ -40,9 +40,7 @@ export function ImportScreen({ route }) {
           onImported={importResult => setResult(importResult)}
         />
       )}
-      {result && (
-        <ImportSummary preview={preview} addedCount={result.addedCount} />
-      )}
+      {result && <ImportSummary preview={preview} {...result} />}
     </AdminOnly>
   );
 }
