@@ -61,6 +61,19 @@ test('an archived patient does not show the slot that they freed', async () => {
   ).not.toHaveTextContent(/Tue mornings/);
 });
 
+test('a patient whose therapist is inactive shows a warning', async () => {
+  const therapist = await practice.addTherapist({ active: false });
+
+  const { app } = await openNewPatient({
+    state: 'place_found',
+    therapistId: therapist.id,
+  });
+
+  expect(
+    await app.findByText(/^Lena Vogt is no longer active/),
+  ).toBeOnTheScreen();
+});
+
 test('a waiting patient cannot skip to In treatment', async () => {
   const { app } = await openNewPatient();
 

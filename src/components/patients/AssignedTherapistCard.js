@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDocument } from '../../hooks/useSync';
 import { formatSlot } from '../../utils/patientText';
 import { formatSpecialties } from '../../utils/therapistText';
-import { Avatar, Card, ListRow, Text } from '../ui';
+import { Avatar, Banner, Card, ListRow, Text } from '../ui';
 import { AssignTherapistSheet } from './AssignTherapistSheet';
 
 export function AssignedTherapistCard({ patient }) {
@@ -42,6 +42,13 @@ export function AssignedTherapistCard({ patient }) {
         />
       ) : (
         <Text color="secondaryText">{t('patientDetail.noTherapist')}</Text>
+      )}
+      {isAssigned(patient) && therapist?.active === false && (
+        <Banner
+          message={t('patientDetail.therapistInactive', {
+            name: therapist.name,
+          })}
+        />
       )}
       {editedPatient && (
         <AssignTherapistSheet
