@@ -80,6 +80,17 @@ describe('on the list', () => {
     expect(await app.findByText(/^2 patients ·/)).toBeOnTheScreen();
   });
 
+  test('a filter that hides every search result is still named', async () => {
+    await app.press('Filter');
+    await app.press('High', 'checkbox');
+    await app.press('Show 1 patient');
+
+    await app.fill('Search', 'brandt');
+
+    await app.findByText('No match');
+    expect(app.getByText('Only: High')).toBeOnTheScreen();
+  });
+
   test('the list can be sorted by last name', async () => {
     await app.press('Sort');
     await app.press('Last name', 'radio');

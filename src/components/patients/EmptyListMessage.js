@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_FILTER } from '../../hooks/usePatientList';
 import { useSelector } from '../../hooks/useSync';
+import {
+  ALL_LOCATIONS,
+  selectActiveLocations,
+} from '../../store/locationSelectors';
 import { selectLocationPatients } from '../../store/patientSelectors';
 import { Button, StatusMessage } from '../ui';
+import { LocationMatchesButton } from './LocationMatchesButton';
 import { NoPatientsMessage } from './NoPatientsMessage';
 import { STATE_APPEARANCES } from './stateAppearance';
 
@@ -11,11 +15,14 @@ export function EmptyListMessage({ locationId, filter, onChangeFilter }) {
   const hasPatients = useSelector(
     state => selectLocationPatients(state, locationId).length > 0,
   );
+  const otherLocations = useSelector(selectActiveLocations).filter(
+    ({ id }) => locationId !== ALL_LOCATIONS && id !== locationId,
+  );
   const { tab, query, priorities, prescriptionStatuses } = filter;
   const isSearching = query.trim() !== '';
   const isFiltering = priorities.length + prescriptionStatuses.length > 0;
 
-  if (!hasPatients) {
+  if (!hasPatients && !isSearching) {
     return <NoPatientsMessage />;
   }
   if (!isSearching && !isFiltering) {
@@ -34,6 +41,15 @@ export function EmptyListMessage({ locationId, filter, onChangeFilter }) {
       title={t('waitingList.noMatchTitle')}
       message={t('waitingList.noMatchMessage', { tab: t(`states.${tab}`) })}
     >
+      {isSearching &&
+        otherLocations.map(location => (
+          <LocationMatchesButton
+            key={location.id}
+            location={location}
+            query={query}
+            onChangeFilter={onChangeFilter}
+          />
+        ))}
       {isSearching && tab !== 'all' && (
         <Button
           variant="tonal"
@@ -46,13 +62,6 @@ export function EmptyListMessage({ locationId, filter, onChangeFilter }) {
           variant="tonal"
           label={t('waitingList.searchArchive')}
           onPress={() => onChangeFilter({ tab: 'archived' })}
-        />
-      )}
-      {isFiltering && (
-        <Button
-          variant="tonal"
-          label={t('waitingList.clearFilter')}
-          onPress={() => onChangeFilter({ ...DEFAULT_FILTER, tab, query })}
         />
       )}
     </StatusMessage>

@@ -66,7 +66,7 @@ export function PatientListHeader({
           message={t('waitingList.showingArchive')}
         />
       )}
-      {filterLabels.length > 0 && rowCount > 0 && (
+      {filterLabels.length > 0 && (
         <Banner
           tone="primary"
           icon="tune-variant"
