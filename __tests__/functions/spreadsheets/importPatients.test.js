@@ -158,6 +158,28 @@ test('repeating an interrupted import adds only the missing patients', async () 
   expect(await practice.readCollection('patients')).toHaveLength(3);
 });
 
+test('repeating an import whose commit failed adds only the missing patients', async () => {
+  const { practice, context, input } = await prepareImport(
+    buildPatientRows(250),
+  );
+  const failingBatch = db.batch();
+  failingBatch.commit = () => Promise.reject(new Error('Commit failed'));
+  const lockBatch = db.batch();
+  const batchSpy = jest
+    .spyOn(db, 'batch')
+    .mockReturnValueOnce(lockBatch)
+    .mockReturnValueOnce(failingBatch);
+  await expect(handleImportPatients(context, input)).rejects.toThrow(
+    'Commit failed',
+  );
+  batchSpy.mockRestore();
+
+  const result = await handleImportPatients(context, input);
+
+  expect(result).toEqual({ addedCount: 250 });
+  expect(await practice.readCollection('patients')).toHaveLength(250);
+});
+
 test('two imports of one file at the same time add nobody twice', async () => {
   const { practice, context, input } = await prepareImport();
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_DIAGNOSIS_LENGTH } from '@nextword/domain/constants';
 import { getDuplicateKey } from '@nextword/domain/duplicates';
 import {
@@ -8,25 +7,16 @@ import {
   documentIdSchema,
   notesSchema,
 } from '@nextword/domain/fieldSchemas';
-import {
-  buildNewPatientFields,
-  createPatientSchema,
-} from '@nextword/domain/patientSchema';
+import { createPatientSchema } from '@nextword/domain/patientSchema';
 import { MAX_IMPORT_ROWS } from '@nextword/domain/spreadsheets';
-import chunk from 'lodash/chunk.js';
-import zip from 'lodash/zip.js';
 import { z } from 'zod';
 import { requireAdmin } from '../common/access.js';
 import { saveAuditEntry } from '../common/audit.js';
-import { buildSyncFields, serializeDocument } from '../common/documents.js';
 import { parseInput } from '../common/errors.js';
 import { requireActiveLocation } from '../locations/activeLocation.js';
-import { detectDiagnosisGroup } from './detectDiagnosisGroup.js';
 import { runWithImportLock } from './importLock.js';
 import { readCalendar, readPatientIdentities } from './practiceData.js';
-
-const BATCH_SIZE = 250;
-const CONCURRENT_BATCH_COUNT = 5;
+import { writePatients } from './writePatients.js';
 
 function createInputSchema(today) {
   const patientSchema = createPatientSchema(today)
@@ -45,7 +35,7 @@ function createInputSchema(today) {
       .array(z.unknown())
       .min(1)
       .max(MAX_IMPORT_ROWS)
-      .pipe(z.array(patientSchema)),
+      .pipe(z.array(z.compile(patientSchema))),
   });
 }
 
@@ -65,53 +55,6 @@ function removeDuplicates(patients, storedPatients) {
     keys.add(key);
     return isNew;
   });
-}
-
-function buildPatientData(patient, { admin, importId, calendar, now }) {
-  const diagnosis = patient.diagnosis ?? '';
-  const fields = buildNewPatientFields(
-    {
-      ...patient,
-      practiceId: admin.practiceId,
-      diagnosis,
-      diagnosisGroup: detectDiagnosisGroup(diagnosis),
-      preferredSlots: [],
-      addedDate: patient.addedDate ?? calendar.today,
-      notes: patient.notes ?? '',
-      consent: true,
-    },
-    { now, timeZone: calendar.timeZone, memberId: admin.id },
-  );
-  return serializeDocument({
-    ...fields,
-    importId,
-    ...buildSyncFields(admin.id),
-  });
-}
-
-async function createDocuments(db, entries, importOptions) {
-  const batch = db.batch();
-  for (const [id, patient] of entries) {
-    batch.create(
-      db.doc(`patients/${id}`),
-      buildPatientData(patient, importOptions),
-    );
-  }
-  await batch.commit();
-}
-
-async function writePatients(db, patients, importOptions) {
-  // The list orders patients with the same addedAt by id, so ascending ids keep the file's order.
-  const ids = patients.map(() => randomUUID()).sort();
-  const batches = chunk(zip(ids, patients), BATCH_SIZE);
-  for (const concurrentBatches of chunk(batches, CONCURRENT_BATCH_COUNT)) {
-    const commits = concurrentBatches.map(entries =>
-      createDocuments(db, entries, importOptions),
-    );
-    // A failure must not release the import lock while other commits are pending.
-    await Promise.allSettled(commits);
-    await Promise.all(commits);
-  }
 }
 
 /**
