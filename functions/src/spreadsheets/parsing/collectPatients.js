@@ -1,11 +1,8 @@
 import { getDuplicateKey } from '@nextword/domain/duplicates';
-import {
-  COMBINED_NAME_FIELDS,
-  hasNameFields,
-  NAME_FIELDS,
-} from '@nextword/domain/importMapping';
+import { hasNameFields, NAME_FIELDS } from '@nextword/domain/importMapping';
 import { shortenText } from './describeColumns.js';
 import { readPatient } from './readPatient.js';
+import { classifyBareRows } from './sectionHeadings.js';
 
 const TOTAL_LABEL = /^(summe|gesamt|insgesamt|anzahl|total):?$/i;
 
@@ -48,17 +45,6 @@ function getPatientRows(rows, columnsByNumber) {
   return patientRows;
 }
 
-// In a column with both names, "März 2026" or "Stand: heute" would be split like a name.
-function isSectionHeading({ cells, rowNumber }, columnsByNumber) {
-  const [{ columnNumber, text, mergeEndRow }] = cells;
-  const isMergedAcrossColumns = mergeEndRow === rowNumber;
-  return (
-    cells.length === 1 &&
-    COMBINED_NAME_FIELDS.includes(columnsByNumber.get(columnNumber).field) &&
-    (isMergedAcrossColumns || /^[^,]*[\d:]/.test(text))
-  );
-}
-
 function findNameError({ lastName, firstName, birthDate }) {
   const hasLetters = /[\p{L}\d]/u.test([lastName, firstName].join(''));
   if (!hasLetters || (TOTAL_LABEL.test(lastName) && !birthDate)) {
@@ -88,6 +74,18 @@ function buildRowReport(kind, { rowNumber }, { firstName, lastName }, issues) {
   };
 }
 
+function buildHeadingReport({ rowNumber, cells }) {
+  const texts = cells
+    .filter(cell => cell.type === 'text' && !cell.isInherited)
+    .map(cell => cell.text);
+  return {
+    kind: 'error',
+    rowNumber,
+    name: shortenText(texts.join(' ')),
+    issues: [{ code: 'section_heading' }],
+  };
+}
+
 /**
  * Returns the `patients` to add, the `skippedRows` and the `warnings` about added rows. The last two
  * hold `{ kind, rowNumber, name, issues }`, where `kind` is 'error', 'duplicate' or 'warning'.
@@ -103,16 +101,20 @@ export function collectPatients(
   const hasAddedDateColumn = columns.some(({ field }) => field === 'addedDate');
   const rowNumbersByKey = new Map();
   const result = { patients: [], skippedRows: [], warnings: [] };
+  const patientRows = getPatientRows(rows, columnsByNumber);
+  const bareRowKinds = classifyBareRows(patientRows, columnsByNumber);
 
-  for (const row of getPatientRows(rows, columnsByNumber)) {
+  for (const row of patientRows) {
+    if (bareRowKinds.get(row) === 'heading') {
+      result.skippedRows.push(buildHeadingReport(row));
+      continue;
+    }
     const { patient, warnings } = readPatient(row, columnsByNumber, {
       today,
       isDate1904,
       hasAddedDateColumn,
     });
-    const nameError = isSectionHeading(row, columnsByNumber)
-      ? { code: 'section_heading' }
-      : findNameError(patient);
+    const nameError = findNameError(patient);
     if (nameError) {
       result.skippedRows.push(
         buildRowReport('error', row, patient, [nameError]),
@@ -129,6 +131,9 @@ export function collectPatients(
     }
     rowNumbersByKey.set(key, row.rowNumber);
     result.patients.push(patient);
+    if (bareRowKinds.get(row) === 'uncertain') {
+      warnings.unshift({ code: 'name_only' });
+    }
     if (warnings.length > 0) {
       result.warnings.push(buildRowReport('warning', row, patient, warnings));
     }

@@ -8,19 +8,25 @@ import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { hasPatientWord, isNameHeaderField } from './headerNames.js';
+import { isHeadingText } from './sectionHeadings.js';
 
 const YES_OR_NO = /^(x|ja|nein|yes|no)$/i;
 
 function hasMostlyCommas(cells) {
-  const commaCount = cells.filter(cell => cell.text.includes(',')).length;
-  return commaCount * 2 >= cells.length;
+  const nameCells = cells.filter(cell => !isHeadingText(cell.text));
+  const countedCells = nameCells.length > 0 ? nameCells : cells;
+  const commaCells = countedCells.filter(cell => cell.text.includes(','));
+  return commaCells.length * 2 >= countedCells.length;
 }
 
 /** Returns an example if most names lack a comma, because "Müller Mia" looks like "Mia Müller". */
 export function findAmbiguousName(cells) {
   return hasMostlyCommas(cells)
     ? undefined
-    : cells.find(({ text }) => /\s/.test(text) && !/[,:\d]/.test(text))?.text;
+    : cells.find(
+        ({ text }) =>
+          /\s/.test(text) && !text.includes(',') && !isHeadingText(text),
+      )?.text;
 }
 
 // "Name" is the last name beside "Vorname", the first name beside "Surname", and otherwise both.

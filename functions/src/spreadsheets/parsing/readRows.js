@@ -61,6 +61,7 @@ function readCells(worksheetRow, mergeEndRows) {
         text,
         date,
         isStruckThrough: Boolean(font?.strike),
+        isBold: Boolean(font?.bold),
         mergeEndRow: mergeEndRows.get(address) ?? 0,
       });
     }

@@ -1,6 +1,10 @@
 const LAST_NAME_PARTICLE =
   /^(von|vom|van|zu|zur|de|der|den|del|da|di|dos|du|la|le|el|al|ten|ter)$/i;
 
+export function isLastNameParticle(word) {
+  return LAST_NAME_PARTICLE.test(word);
+}
+
 /**
  * Splits a combined name into `{ lastName, firstName, isGuess }`. A comma always follows the last
  * name. Without one, `field` ('lastFirstName' or 'firstLastName') gives the order.
@@ -19,8 +23,7 @@ export function splitName(text, field) {
   if (field === 'lastFirstName') {
     const lastNameLength =
       words.findIndex(
-        (word, index) =>
-          index >= words.length - 2 || !LAST_NAME_PARTICLE.test(word),
+        (word, index) => index >= words.length - 2 || !isLastNameParticle(word),
       ) + 1;
     return {
       lastName: words.slice(0, lastNameLength).join(' '),
@@ -30,8 +33,7 @@ export function splitName(text, field) {
   }
   const lastNameIndex = words.findIndex(
     (word, index) =>
-      index === words.length - 1 ||
-      (index > 0 && LAST_NAME_PARTICLE.test(word)),
+      index === words.length - 1 || (index > 0 && isLastNameParticle(word)),
   );
   return {
     lastName: words.slice(lastNameIndex).join(' '),

@@ -1,0 +1,117 @@
+import { getIssueCodes, parseRows } from '../../support/workbooks';
+
+const HEADERS = ['Name', 'Diagnose'];
+const MIA_ROW = ['Mia Müller', 'SES'];
+
+test.each([
+  'März 2026',
+  'Stand: heute',
+  'Gesamt: 12 Patienten',
+  'Kinder vormittags',
+  'Kinder, Montag',
+  'KINDER VORMITTAGS',
+  'Neue Anmeldungen',
+  'Dringende Fälle',
+  'Home Visits',
+  'Noch nicht erreicht',
+  '--- Frau Vogt ---',
+])('the heading %j is skipped and listed', async text => {
+  const { patients, skippedRows } = await parseRows([HEADERS, [text], MIA_ROW]);
+
+  expect(patients).toMatchObject([{ firstName: 'Mia' }]);
+  expect(skippedRows).toEqual([
+    {
+      kind: 'error',
+      rowNumber: 2,
+      name: text,
+      issues: [{ code: 'section_heading' }],
+    },
+  ]);
+});
+
+test.each([
+  ['merged across columns', worksheet => worksheet.mergeCells('A2:B2')],
+  [
+    'bold',
+    worksheet => Object.assign(worksheet.getRow(2), { font: { bold: true } }),
+  ],
+])(
+  'a heading that resembles a name is skipped if it is %s',
+  async (description, editWorksheet) => {
+    const { skippedRows } = await parseRows(
+      [HEADERS, ['Bad Cannstatt'], MIA_ROW],
+      { editWorksheet },
+    );
+
+    expect(getIssueCodes(skippedRows)).toEqual(['section_heading']);
+  },
+);
+
+test('a heading that resembles a name is skipped among names with commas', async () => {
+  const { skippedRows } = await parseRows([
+    HEADERS,
+    ['Bad Cannstatt'],
+    ['Müller, Mia', 'SES'],
+  ]);
+
+  expect(getIssueCodes(skippedRows)).toEqual(['section_heading']);
+});
+
+test.each([
+  [
+    'beside a running number',
+    [
+      ['Nr.', ...HEADERS],
+      [1, 'Kinder vormittags'],
+      [2, ...MIA_ROW],
+    ],
+  ],
+  [
+    'in a list of names only',
+    [['Name'], ['Kinder vormittags'], ['Mia Müller']],
+  ],
+  [
+    'in both name columns',
+    [
+      ['Nachname', 'Vorname'],
+      ['Kinder', 'vormittags'],
+      ['Müller', 'Mia'],
+    ],
+  ],
+])('a heading %s is no patient', async (description, rows) => {
+  const { patients } = await parseRows(rows);
+
+  expect(patients).toMatchObject([{ firstName: 'Mia' }]);
+});
+
+test('a heading is not the example for the order of names', async () => {
+  const { columns } = await parseRows([
+    HEADERS,
+    ['Kinder vormittags'],
+    MIA_ROW,
+  ]);
+
+  expect(columns[0].ambiguousName).toBe('Mia Müller');
+});
+
+test.each(['Anna Freitag', 'Karl von Stein', 'elif demir'])(
+  'a row with only the name %j is imported with a warning',
+  async name => {
+    const { patients, warnings } = await parseRows([HEADERS, [name], MIA_ROW]);
+
+    expect(patients).toHaveLength(2);
+    expect(getIssueCodes(warnings)).toEqual(['name_only', 'diagnosis_missing']);
+  },
+);
+
+test('a list of names only has no name_only warning', async () => {
+  const { warnings } = await parseRows([['Name'], ['Mia Müller']]);
+
+  expect(getIssueCodes(warnings)).toEqual(['diagnosis_missing']);
+});
+
+test('a patient whose name resembles a heading is imported if the row has another value', async () => {
+  const { patients } = await parseRows([HEADERS, ['Mia Kinder', 'SES']]);
+
+  expect(patients).toMatchObject([{ lastName: 'Kinder' }]);
+});

@@ -1,0 +1,94 @@
+// In a column with both names, a heading between the rows would be split like a name.
+import {
+  COMBINED_NAME_FIELDS,
+  NAME_FIELDS,
+} from '@nextword/domain/importMapping';
+import { transliterateText } from '@nextword/domain/text';
+import { isLastNameParticle } from './splitName.js';
+
+// Weekdays and months are missing, because Freitag and April are names too.
+const HEADING_WORD = new RegExp(
+  [
+    /\b(\w*kinder|children|kids|jugendliche|teenagers|erwachsene|adults|senioren|seniors)\b/,
+    /\b((vor|nach)mittag\w*|morgens|abends|(morning|afternoon|evening)s?)\b/,
+    /\b(\w*(patient|klient)(en|innen)|patients|clients|faelle|cases)\b/,
+    /\b(\w*anmeldungen|anfragen|referrals|warteliste|waiting list|\w*termine|appointments)\b/,
+    /\b(hausbesuche?|visits|\w*gruppen?|groups?|praxis|standort|filiale|clinic|kita|\w*schule|school)\b/,
+    /\b(dringend|urgent|erledigt|archive?|sonstige|\w+stoerung(en)?|\w*therapie|therapy)\b/,
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+);
+
+// The words of a name are capitalised alike, apart from "von" and the like.
+function hasSentenceCase(text) {
+  const [firstWord, ...otherWords] = text.split(/[\s,]+/);
+  return (
+    /^\p{Lu}/u.test(firstWord) &&
+    otherWords.some(
+      word => /^\p{Ll}+$/u.test(word) && !isLastNameParticle(word),
+    )
+  );
+}
+
+/** True for "März 2026", "Stand: heute", "--- Neu ---", "Home visits" and "Kinder Montag". */
+export function isHeadingText(text) {
+  return (
+    /^[^,]*[\d:]|^[-–—=*_#>]/.test(text) ||
+    hasSentenceCase(text) ||
+    HEADING_WORD.test(transliterateText(text))
+  );
+}
+
+/** Returns the name cells of a row that has no other value, and otherwise null. */
+function getBareNameCells({ cells }, columnsByNumber) {
+  const getField = cell => columnsByNumber.get(cell.columnNumber).field;
+  const isName = cell => NAME_FIELDS.includes(getField(cell));
+  // A running number, or a cell merged over a section, says nothing about the row.
+  const isDetail = cell =>
+    !isName(cell) &&
+    !cell.isInherited &&
+    (getField(cell) !== null || cell.type === 'text');
+  return cells.some(isDetail) ? null : cells.filter(isName);
+}
+
+/**
+ * Maps each of `rows` that has only name cells to 'heading', to null for a patient, or to
+ * 'uncertain' for a plausible name in a list whose other rows have more values.
+ */
+export function classifyBareRows(rows, columnsByNumber) {
+  const bareRows = rows
+    .map(row => ({ row, cells: getBareNameCells(row, columnsByNumber) }))
+    .filter(({ cells }) => cells?.length > 0);
+  const isBareUnusual = bareRows.length * 2 <= rows.length;
+  const isBoldUnusual =
+    rows.filter(row => row.cells.some(cell => cell.isBold)).length * 2 <=
+    rows.length;
+
+  function classifyRow({ rowNumber }, cells) {
+    if (cells.length > 1) {
+      return cells.every(cell => isHeadingText(cell.text)) ? 'heading' : null;
+    }
+    const [{ columnNumber, text, mergeEndRow, isBold }] = cells;
+    const { field, ambiguousName } = columnsByNumber.get(columnNumber);
+    if (!COMBINED_NAME_FIELDS.includes(field)) {
+      return null;
+    }
+    const isMergedAcrossColumns = mergeEndRow === rowNumber;
+    if (isMergedAcrossColumns || isHeadingText(text)) {
+      return 'heading';
+    }
+    if (text.includes(',')) {
+      return null;
+    }
+    // A column has no ambiguousName if most of its names have a comma.
+    if ((isBold && isBoldUnusual) || (isBareUnusual && !ambiguousName)) {
+      return 'heading';
+    }
+    return isBareUnusual ? 'uncertain' : null;
+  }
+
+  return new Map(
+    bareRows.map(({ row, cells }) => [row, classifyRow(row, cells)]),
+  );
+}
