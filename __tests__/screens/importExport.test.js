@@ -42,6 +42,20 @@ async function finishImport() {
   return practice.readCollection('patients');
 }
 
+test('the preview announces lists side by side, and both are imported', async () => {
+  await openPreview({
+    List: [
+      ['Name', 'Diagnose', null, 'Name', 'Diagnose'],
+      ['Müller, Mia', null, null, 'Brandt, Karl'],
+    ],
+  });
+
+  expect(
+    await app.findByText(/^This sheet has lists side by side/),
+  ).toBeOnTheScreen();
+  expect(await finishImport()).toHaveLength(2);
+});
+
 test('the admin maps columns whose headers are unknown', async () => {
   await openPreview({
     List: [

@@ -80,6 +80,28 @@ async function captureAmbiguousNames(preview, capture) {
   await press(t('common.back'));
 }
 
+async function captureAdjacentLists(preview, capture) {
+  const { t, press, waitForText } = preview;
+  const buffer = await buildWorkbook({
+    Liste: [
+      ['Name', 'Diagnose', null, 'Name', 'Diagnose'],
+      ['Kinder vormittags', null, null, 'Bad Cannstatt'],
+      ['Jule Albers', 'SES', null, 'Karl Winter', 'Aphasie'],
+    ],
+  });
+  await pickFile(preview, t('import.chooseFile'), {
+    name: 'Liste.xlsx',
+    buffer,
+  });
+  await waitForText(t('importPreview.adjacentLists'));
+  await capture('adjacent-lists');
+  await preview.page
+    .getByText(t('importIssues.name_only'))
+    .scrollIntoViewIfNeeded();
+  await capture('heading-rows');
+  await press(t('common.back'));
+}
+
 async function captureImport(preview, capture) {
   const { page, t, press, findByRole, waitForText } = preview;
   const buffer = await buildWorkbook({
@@ -137,6 +159,7 @@ export async function runScenario(preview, capture) {
   await captureImport(preview, capture);
   await captureUnusualFiles(preview, capture);
   await captureAmbiguousNames(preview, capture);
+  await captureAdjacentLists(preview, capture);
   await page.evaluate(() =>
     window.previewDevice.connectivity.setConnected(false),
   );

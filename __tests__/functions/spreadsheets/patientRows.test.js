@@ -141,6 +141,20 @@ test('a second table below the first is read by its own headers', async () => {
   ]);
 });
 
+test('the first table is read although the second has more known headers', async () => {
+  const { patients } = await parseRows([
+    ['Name', 'Vorname'],
+    ['Winter', 'Karl'],
+    HEADERS,
+    MIA_ROW,
+  ]);
+
+  expect(patients).toMatchObject([
+    { firstName: 'Karl' },
+    { firstName: 'Mia', diagnosis: 'SES' },
+  ]);
+});
+
 test('a patient whose values match headers does not start a second table', async () => {
   const { patients } = await parseRows([
     ['Name', 'Vorname', 'Dringend'],

@@ -67,6 +67,14 @@ test.each([
     ],
   ],
   [
+    'beside a remark',
+    [
+      [...HEADERS, 'Bemerkung'],
+      ['Kinder vormittags', null, 'ab März'],
+      MIA_ROW,
+    ],
+  ],
+  [
     'in a list of names only',
     [['Name'], ['Kinder vormittags'], ['Mia Müller']],
   ],

@@ -6,6 +6,7 @@ import { chooseTable, findTables } from './parsing/findTables.js';
 import { enforceLimit } from './parsing/limits.js';
 import { loadSheets } from './parsing/loadSheets.js';
 import { readRows } from './parsing/readRows.js';
+import { splitTables } from './parsing/splitTables.js';
 
 function requireTable(tables, sheetName) {
   const table = sheetName
@@ -46,16 +47,16 @@ export async function parseWorkbook(
   const groupRow = filledRows.find(
     row => row.rowNumber === headerRowNumber - 1,
   );
-  const { headerCells, rows } = alignTables(
-    headerRow?.cells ?? [],
-    filledRows.filter(row => row.rowNumber > headerRowNumber),
-  );
+  const groupCells = groupRow?.cells ?? [];
+  const { tables: sheetTables, hasAdjacentLists } = splitTables({
+    titleCells: groupCells,
+    headerCells: headerRow?.cells ?? [],
+    rows: filledRows.filter(row => row.rowNumber > headerRowNumber),
+  });
+  const { headerCells, rows } = alignTables(sheetTables);
   enforceLimit('too_many_rows', table.isTruncated ? Infinity : rows.length);
 
-  const columns = describeColumns(
-    { groupCells: groupRow?.cells ?? [], headerCells, rows },
-    layout,
-  );
+  const columns = describeColumns({ groupCells, headerCells, rows }, layout);
   return {
     sheetNames: tables.map(({ name }) => name),
     sheetName: table.name,
@@ -65,6 +66,7 @@ export async function parseWorkbook(
     })),
     headerRowNumber,
     rowCount: rows.length,
+    hasAdjacentLists,
     columns,
     ...collectPatients(rows, columns, {
       today,

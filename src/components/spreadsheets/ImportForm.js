@@ -59,6 +59,9 @@ export function ImportForm({
         actions={actions}
         disabled={isLoading}
       />
+      {preview.hasAdjacentLists && (
+        <Banner message={t('importPreview.adjacentLists')} />
+      )}
       {!hasNames && <Banner message={t('importPreview.namesRequired')} />}
       {hasNames && !hasPatients && (
         <Banner

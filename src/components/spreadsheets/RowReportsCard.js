@@ -26,8 +26,8 @@ export function RowReportsCard({ preview }) {
       title={t('importRows.title')}
       action={reports.length > VISIBLE_REPORT_COUNT && showAllAction}
     >
-      {reports.slice(0, VISIBLE_REPORT_COUNT).map(report => (
-        <RowReport key={report.rowNumber} report={report} />
+      {reports.slice(0, VISIBLE_REPORT_COUNT).map((report, index) => (
+        <RowReport key={index} report={report} />
       ))}
     </Card>
   );

@@ -20,7 +20,7 @@ export function ImportRowsScreen({ route }) {
       <StackLayout title={title}>
         <ContentList
           data={route.params.reports}
-          keyExtractor={report => String(report.rowNumber)}
+          keyExtractor={(report, index) => String(index)}
           renderItem={renderReport}
         />
       </StackLayout>

@@ -1,37 +1,7 @@
-import { NAME_FIELDS } from '@nextword/domain/importMapping';
 import max from 'lodash/max.js';
-import { matchHeader } from './headerNames.js';
+import { getHeaderKey } from './headerRows.js';
+import { joinNameColumns } from './joinNameColumns.js';
 import { enforceLimit } from './limits.js';
-
-// The patient "Kind, Mia, dringend" has two cells of three that match a header.
-const MIN_HEADER_CELL_RATIO = 0.7;
-
-/** Returns the field of a known header, and otherwise the cell's text. */
-function getHeaderKey({ text }) {
-  const match = matchHeader(text);
-  if (!match) {
-    return text.toLowerCase();
-  }
-  return match.field === 'name' ? 'lastName' : match.field;
-}
-
-function isHeaderRow({ cells }, headerTexts) {
-  const isRepeated = cell => headerTexts.has(cell.text.toLowerCase());
-  if (cells.length < 2 || !cells.some(isRepeated)) {
-    return false;
-  }
-  const headerCells = cells.filter(
-    cell => isRepeated(cell) || matchHeader(cell.text)?.isExact,
-  );
-  const nameCount = headerCells.filter(cell =>
-    NAME_FIELDS.includes(getHeaderKey(cell)),
-  ).length;
-  return (
-    nameCount > 1 ||
-    (nameCount === 1 &&
-      headerCells.length >= cells.length * MIN_HEADER_CELL_RATIO)
-  );
-}
 
 function moveCells(row, columnNumbers) {
   const cells = row.cells.map(cell => ({
@@ -41,24 +11,31 @@ function moveCells(row, columnNumbers) {
   return { ...row, cells };
 }
 
+function getLastColumnNumber(tables) {
+  return max(
+    tables
+      .flatMap(({ headerCells, rows }) => [
+        headerCells,
+        ...rows.map(row => row.cells),
+      ])
+      .map(cells => max(cells.map(cell => cell.columnNumber))),
+  );
+}
+
 /**
- * A sheet can have further tables below the first, each with its own column order. Returns `rows`
- * without their header rows, and with each cell in the first table's column of the same header.
+ * Returns the `rows` of all `tables`, with each cell in the first table's column of the same header.
  * `headerCells` gains a column for each header that the first table lacks.
  */
-export function alignTables(firstHeaderCells, sheetRows) {
-  const headerTexts = new Set(
-    firstHeaderCells.map(cell => cell.text.toLowerCase()),
-  );
-  const headerCells = firstHeaderCells.map(cell => ({
+export function alignTables(tables) {
+  if (tables.length === 1) {
+    return tables[0];
+  }
+  const [firstTable, ...otherTables] = joinNameColumns(tables);
+  const headerCells = firstTable.headerCells.map(cell => ({
     ...cell,
     key: getHeaderKey(cell),
   }));
-  let lastColumnNumber = max(
-    [firstHeaderCells, ...sheetRows.map(row => row.cells)].map(
-      cells => cells.at(-1)?.columnNumber,
-    ),
-  );
+  let lastColumnNumber = getLastColumnNumber(tables);
 
   function mapColumnNumbers(cells) {
     const unusedCells = new Set(headerCells);
@@ -82,14 +59,9 @@ export function alignTables(firstHeaderCells, sheetRows) {
     );
   }
 
-  const rows = [];
-  let columnNumbers = null;
-  for (const row of sheetRows) {
-    if (isHeaderRow(row, headerTexts)) {
-      columnNumbers = mapColumnNumbers(row.cells);
-    } else {
-      rows.push(columnNumbers ? moveCells(row, columnNumbers) : row);
-    }
-  }
-  return { headerCells, rows };
+  const otherRows = otherTables.flatMap(table => {
+    const columnNumbers = mapColumnNumbers(table.headerCells);
+    return table.rows.map(row => moveCells(row, columnNumbers));
+  });
+  return { headerCells, rows: [...firstTable.rows, ...otherRows] };
 }

@@ -7,7 +7,11 @@ import {
 import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
-import { hasPatientWord, isNameHeaderField } from './headerNames.js';
+import {
+  hasPatientWord,
+  hasStaffWord,
+  isNameHeaderField,
+} from './headerNames.js';
 import { isHeadingText } from './sectionHeadings.js';
 
 const YES_OR_NO = /^(x|ja|nein|yes|no)$/i;
@@ -85,33 +89,39 @@ function getHeaderField(column, columns) {
 }
 
 /**
- * Two lists side by side repeat a name header and a header of its details. The second list is left
- * out, because its values belong to other patients.
+ * Leaves out the columns from a repeated name header on, if they have a title such as "Team" or
+ * repeat a detail too. splitTables found no second list of patients there.
  */
-function getFirstListColumns(columns) {
+function getPatientColumns(columns, groupCells) {
   const headers = columns.map(column => column.header.toLowerCase());
   const repeatedColumns = columns.filter(
     (column, index) =>
       column.headerMatch && headers.indexOf(headers[index]) < index,
   );
-  const [nameColumns, detailColumns] = partition(repeatedColumns, column =>
+  const [[nameColumn], detailColumns] = partition(repeatedColumns, column =>
     isNameHeaderField(column.headerMatch.field),
   );
+  if (!nameColumn) {
+    return columns;
+  }
+  const title = getGroupHeader(nameColumn, groupCells);
+  const hasStaffTitle =
+    hasStaffWord(title) && title !== getGroupHeader(columns[0], groupCells);
   // A parent's columns beside the child's repeat at most the name and the birth date.
-  const hasSecondList =
-    nameColumns.length > 0 &&
-    detailColumns.some(column => column.headerMatch.field !== 'birthDate');
-  return hasSecondList
-    ? difference(
-        columns.slice(0, columns.indexOf(nameColumns[0])),
-        repeatedColumns,
-      )
+  const repeatsDetail = detailColumns.some(
+    column => column.headerMatch.field !== 'birthDate',
+  );
+  return hasStaffTitle || repeatsDetail
+    ? difference(columns.slice(0, columns.indexOf(nameColumn)), repeatedColumns)
     : columns;
 }
 
 /** Returns the field of each column that has a known header, by its letter. */
 export function detectColumnFields(columns, groupCells) {
-  const matchedColumns = rankColumns(getFirstListColumns(columns), groupCells);
+  const matchedColumns = rankColumns(
+    getPatientColumns(columns, groupCells),
+    groupCells,
+  );
   const headerFields = matchedColumns.map(column =>
     getHeaderField(column, matchedColumns),
   );

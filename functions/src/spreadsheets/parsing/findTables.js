@@ -1,6 +1,8 @@
+import intersectionBy from 'lodash/intersectionBy.js';
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { isNameHeaderField, matchHeader } from './headerNames.js';
+import { getHeaderTexts, isHeaderRow } from './headerRows.js';
 import { HEADER_SEARCH_ROW_COUNT } from './limits.js';
 import { readRows } from './readRows.js';
 
@@ -24,12 +26,28 @@ function guessHeaderRow(topRows) {
   return hasData ? null : firstRow;
 }
 
+// A table with fewer known headers can begin higher. The row directly above the name headers is
+// their group header instead.
+function findHigherTable(topRows, { rowNumber, cells }) {
+  const headerTexts = getHeaderTexts(cells);
+  const nameCells = cells.filter(cell =>
+    isNameHeaderField(matchHeader(cell.text)?.field),
+  );
+  return topRows.find(
+    row =>
+      row.rowNumber < rowNumber &&
+      isHeaderRow(row.cells, headerTexts) &&
+      (row.rowNumber < rowNumber - 1 ||
+        intersectionBy(row.cells, nameCells, 'columnNumber').length === 0),
+  );
+}
+
 function detectHeaderRow(sheet) {
   const bestRow = maxBy(sheet.topRows, countHeaderFields);
   const fieldCount = countHeaderFields(bestRow);
   const headerRow =
     fieldCount >= MIN_HEADER_FIELD_COUNT
-      ? bestRow
+      ? (findHigherTable(sheet.topRows, bestRow) ?? bestRow)
       : guessHeaderRow(sheet.topRows);
   return { ...sheet, fieldCount, headerRowNumber: headerRow?.rowNumber ?? 0 };
 }

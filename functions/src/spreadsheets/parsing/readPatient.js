@@ -88,7 +88,10 @@ export function readPatient(row, columnsByNumber, options) {
   }
 
   const { patient, warnings } = draft;
-  const notes = [...draft.noteLines, ...row.comments].join('\n');
+  const notes = [
+    ...draft.noteLines,
+    ...row.comments.map(({ text }) => text),
+  ].join('\n');
   patient.notes = truncateText(notes, MAX_NOTES_LENGTH) || null;
   patient.priority ??= 'normal';
 

@@ -69,6 +69,11 @@ function readCells(worksheetRow, mergeEndRows) {
   return cells;
 }
 
+// Formulas that were filled down past the last patient show errors.
+export function hasValues(cells) {
+  return cells.some(cell => cell.type !== 'error');
+}
+
 function resolveDittoMark(cell, previousCells) {
   const sourceCell =
     DITTO_MARK.test(cell.text) &&
@@ -83,6 +88,7 @@ function resolveDittoMark(cell, previousCells) {
 /**
  * Returns the first `maxRowCount` filled rows as `{ rowNumber, isHidden, cells, comments }`. A cell
  * has `columnNumber`, `text` and a `type`: 'text', 'number', 'error' or 'date' (with `date`).
+ * A comment has `columnNumber` and `text`.
  * A merged cell is repeated with `isInherited` in the rows below it, but not in other columns.
  * A ditto mark takes the value above it, with `isDitto`.
  */
@@ -98,8 +104,7 @@ export function readRows(
       return;
     }
     const ownCells = readCells(worksheetRow, mergeEndRows);
-    // Formulas that were filled down past the last patient show errors.
-    if (ownCells.every(cell => cell.type === 'error')) {
+    if (!hasValues(ownCells)) {
       return;
     }
     const previousCells = rows.at(-1)?.cells ?? [];
@@ -110,12 +115,13 @@ export function readRows(
       ...ownCells.map(cell => resolveDittoMark(cell, previousCells)),
       ...inheritedCells,
     ].sort((left, right) => left.columnNumber - right.columnNumber);
-    const comments = (commentsByRowNumber.get(rowNumber) ?? []).map(cleanText);
+    const comments = (commentsByRowNumber.get(rowNumber) ?? []).map(
+      ({ columnNumber, text }) => ({ columnNumber, text: cleanText(text) }),
+    );
     rows.push({ rowNumber, isHidden: worksheetRow.hidden, cells, comments });
 
     cellCount += cells.length;
-    characterCount +=
-      sumBy(cells, cell => cell.text.length) + sumBy(comments, 'length');
+    characterCount += sumBy([...cells, ...comments], ({ text }) => text.length);
     enforceLimit('too_many_cells', cellCount);
     enforceLimit('too_much_text', characterCount);
   });

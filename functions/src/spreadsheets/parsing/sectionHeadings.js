@@ -4,6 +4,7 @@ import {
   NAME_FIELDS,
 } from '@nextword/domain/importMapping';
 import { transliterateText } from '@nextword/domain/text';
+import partition from 'lodash/partition.js';
 import { isLastNameParticle } from './splitName.js';
 
 // Weekdays and months are missing, because Freitag and April are names too.
@@ -19,6 +20,10 @@ const HEADING_WORD = new RegExp(
     .map(pattern => pattern.source)
     .join('|'),
 );
+
+function hasHeadingWord(text) {
+  return HEADING_WORD.test(transliterateText(text));
+}
 
 // The words of a name are capitalised alike, apart from "von" and the like.
 function hasSentenceCase(text) {
@@ -36,20 +41,25 @@ export function isHeadingText(text) {
   return (
     /^[^,]*[\d:]|^[-–—=*_#>]/.test(text) ||
     hasSentenceCase(text) ||
-    HEADING_WORD.test(transliterateText(text))
+    hasHeadingWord(text)
   );
 }
 
-/** Returns the name cells of a row that has no other value, and otherwise null. */
+/** Returns the name cells of a row that has no other value of a patient, and otherwise null. */
 function getBareNameCells({ cells }, columnsByNumber) {
   const getField = cell => columnsByNumber.get(cell.columnNumber).field;
-  const isName = cell => NAME_FIELDS.includes(getField(cell));
   // A running number, or a cell merged over a section, says nothing about the row.
   const isDetail = cell =>
-    !isName(cell) &&
-    !cell.isInherited &&
-    (getField(cell) !== null || cell.type === 'text');
-  return cells.some(isDetail) ? null : cells.filter(isName);
+    !cell.isInherited && (getField(cell) !== null || cell.type === 'text');
+  const isRemark = cell => [null, 'notes'].includes(getField(cell));
+  const [nameCells, otherCells] = partition(cells, cell =>
+    NAME_FIELDS.includes(getField(cell)),
+  );
+  const detailCells = otherCells.filter(isDetail);
+  const isHeadingWithRemark =
+    detailCells.every(isRemark) &&
+    nameCells.every(cell => hasHeadingWord(cell.text));
+  return detailCells.length === 0 || isHeadingWithRemark ? nameCells : null;
 }
 
 /**

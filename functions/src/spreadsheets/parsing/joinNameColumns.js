@@ -1,0 +1,47 @@
+import { getHeaderKey } from './headerRows.js';
+
+function findHeader({ headerCells }, key) {
+  return headerCells.find(cell => getHeaderKey(cell) === key);
+}
+
+function hasSplitNames(table) {
+  return findHeader(table, 'lastName') && findHeader(table, 'firstName');
+}
+
+function hasCombinedNames(table) {
+  return findHeader(table, 'lastName') && !findHeader(table, 'firstName');
+}
+
+function joinNames(table) {
+  const nameColumnNumbers = ['lastName', 'firstName'].map(
+    key => findHeader(table, key).columnNumber,
+  );
+  function joinCells(cells) {
+    const nameCells = nameColumnNumbers.map(columnNumber =>
+      cells.find(cell => cell.columnNumber === columnNumber),
+    );
+    const otherCells = cells.filter(cell => !nameCells.includes(cell));
+    const nameCell = nameCells[0] ?? nameCells[1];
+    if (!nameCell) {
+      return cells;
+    }
+    const joinedCell = {
+      ...nameCell,
+      columnNumber: nameColumnNumbers[0],
+      text: nameCells.map(cell => cell?.text).join(', '),
+      isInherited: nameCells.every(cell => cell?.isInherited),
+    };
+    return [joinedCell, ...otherCells];
+  }
+  return {
+    headerCells: joinCells(table.headerCells),
+    rows: table.rows.map(row => ({ ...row, cells: joinCells(row.cells) })),
+  };
+}
+
+/** If one of `tables` has both names in one column, gives the others such a column too. */
+export function joinNameColumns(tables) {
+  return tables.some(hasCombinedNames)
+    ? tables.map(table => (hasSplitNames(table) ? joinNames(table) : table))
+    : tables;
+}
