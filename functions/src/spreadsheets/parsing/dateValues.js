@@ -159,7 +159,7 @@ function parseDate(cell, column, { today, isDate1904 }) {
 }
 
 export function formatDottedDate(calendarDate) {
-  return calendarDate.split('-').reverse().join('.');
+  return `${calendarDate.slice(8)}.${calendarDate.slice(5, 7)}.${calendarDate.slice(0, 4)}`;
 }
 
 /** A reader as described in fieldValues.js. */

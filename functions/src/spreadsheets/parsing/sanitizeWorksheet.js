@@ -13,24 +13,35 @@ const ROW_PATTERN = /<row\b([^<>]*)>(.*?)(?=<\/row>|<row\b|<\/sheetData>|$)/gs;
 const CELL_PATTERN = /<c\b([^<>]*)>(.*?)(?=<\/c>|<c\b|$)/gs;
 const MERGE_PATTERN = /<mergeCell\s+ref=["']([A-Z]+\d+):[A-Z]+(\d+)/g;
 
+// Default attributes are left out, because exceljs spends time on each one.
+function buildCellXml(address, { styleId = '0', type = 'n' }, content) {
+  const styleAttribute = styleId === '0' ? '' : ` s="${styleId}"`;
+  const typeAttribute = type === 'n' ? '' : ` t="${type}"`;
+  return `<c r="${address}"${styleAttribute}${typeAttribute}>${content}</c>`;
+}
+
 /** Returns the XML of a cell without its formula, or '' if the cell is empty. */
-function sanitizeCell(address, { s: styleId = 0, t: type = 'n' }, content) {
+function sanitizeCell(address, { s: styleId, t: type = 'n' }, content) {
   if (type === 'inlineStr') {
-    return (
-      content && `<c r="${address}" s="${styleId}" t="${type}">${content}</c>`
-    );
+    return content && buildCellXml(address, { styleId, type }, content);
   }
   const value = content.match(/<v\b[^<>/]*>([^<]+)/)?.[1];
   if (value === undefined) {
     const isUncalculated = type !== 'str' && content.includes('<f');
-    return isUncalculated ? `<c r="${address}" t="e"><v>#N/A</v></c>` : '';
+    return isUncalculated
+      ? buildCellXml(address, { type: 'e' }, '<v>#N/A</v>')
+      : '';
   }
   // With a date format, a phone number would become an Invalid Date.
   if (type === 'n' && Math.abs(value) > MAX_DATE_SERIAL) {
-    return `<c r="${address}"><v>${value}</v></c>`;
+    return buildCellXml(address, {}, `<v>${value}</v>`);
   }
   // exceljs would read an ISO date (type d) as the number of its year.
-  return `<c r="${address}" s="${styleId}" t="${type === 'd' ? 'str' : type}"><v>${value}</v></c>`;
+  return buildCellXml(
+    address,
+    { styleId, type: type === 'd' ? 'str' : type },
+    `<v>${value}</v>`,
+  );
 }
 
 // Here and for rows, an element without the attribute `r` follows the previous one.

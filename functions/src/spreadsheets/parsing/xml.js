@@ -5,9 +5,10 @@ const ATTRIBUTE_PATTERN = /\s(?:\w+:)?(\w+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
 /** Returns the attributes of an XML tag, without namespace prefixes. Values stay escaped. */
 export function parseAttributes(tag) {
   const attributes = {};
-  for (const [, name, doubleQuoted, singleQuoted] of tag.matchAll(
-    ATTRIBUTE_PATTERN,
-  )) {
+  // This runs for each cell, and matchAll would copy the pattern on each call.
+  let match;
+  while ((match = ATTRIBUTE_PATTERN.exec(tag))) {
+    const [, name, doubleQuoted, singleQuoted] = match;
     attributes[name] = doubleQuoted ?? singleQuoted;
   }
   return attributes;
