@@ -95,7 +95,7 @@ export async function runScenario(preview, capture) {
   await capture('wrong-address');
 
   await press(t('invites.accept'));
-  await fill(t('createPractice.memberName'), 'Sara Haas');
+  await fill(t('fields.memberName'), 'Sara Haas');
   await capture('accept');
   await press(t('invites.join'));
   await waitForText(t('noPatients.title'));

@@ -16,7 +16,7 @@ export async function runScenario(
   await fill(t('enterCode.code'), await fetchSignInCode(email));
   await fill(t('createPractice.practiceName'), 'Logopädie am Park');
   await fill(t('createPractice.locationName'), 'Centre');
-  await fill(t('createPractice.memberName'), 'Anna Roth');
+  await fill(t('fields.memberName'), 'Anna Roth');
   await capture('create-practice');
 
   await press(t('createPractice.lookForInvites'));

@@ -3,6 +3,7 @@ import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToastContext } from '../components/ui/ToastHost';
 import { AppError } from '../utils/AppError';
+import { formatError } from '../utils/errorText';
 
 export function useToast() {
   const { t } = useTranslation();
@@ -19,13 +20,7 @@ export function useToast() {
         if (!(error instanceof AppError)) {
           console.error(redactError(error));
         }
-        showToast({
-          tone: 'error',
-          message: t(
-            [`errors.${error.code}`, 'errors.unexpected'],
-            error.values,
-          ),
-        });
+        showToast({ tone: 'error', message: formatError(t, error) });
       },
     }),
     [showToast, t],

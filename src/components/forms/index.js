@@ -7,3 +7,4 @@ export { FormLayout } from './FormLayout';
 export { FormSegmentedField } from './FormSegmentedField';
 export { FormSheet } from './FormSheet';
 export { FormTextField } from './FormTextField';
+export { TextFieldSheet } from './TextFieldSheet';

@@ -5,7 +5,7 @@ import { useSaveForm } from '../../hooks/useSaveForm';
 import { useSelector } from '../../hooks/useSync';
 import { useToast } from '../../hooks/useToast';
 import { selectPracticeLocations } from '../../store/teamSelectors';
-import { NameSheet } from '../team/NameSheet';
+import { TextFieldSheet } from '../forms';
 
 /** Renames `location`, or adds a location if it is undefined. */
 export function LocationNameSheet({ location, onClose }) {
@@ -30,11 +30,12 @@ export function LocationNameSheet({ location, onClose }) {
     },
   });
   return (
-    <NameSheet
+    <TextFieldSheet
       form={form}
       title={t(location ? 'locations.rename' : 'locations.add')}
       saveLabel={t('common.save')}
       name="name"
+      type="name"
       label={t('locations.name')}
       hint={t('createPractice.locationHint')}
       onClose={onClose}

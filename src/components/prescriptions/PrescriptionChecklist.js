@@ -1,5 +1,5 @@
 import xor from 'lodash/xor';
-import { DividedList, Icon } from '../ui';
+import { CheckboxIcon, DividedList } from '../ui';
 import { PrescriptionRow } from './PrescriptionRow';
 
 export function PrescriptionChecklist({ prescriptions, checkedIds, onChange }) {
@@ -13,13 +13,7 @@ export function PrescriptionChecklist({ prescriptions, checkedIds, onChange }) {
             prescription={prescription}
             role="checkbox"
             aria-checked={isChecked}
-            leading={
-              <Icon
-                name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                size={26}
-                color={isChecked ? 'primary' : 'outline'}
-              />
-            }
+            leading={<CheckboxIcon checked={isChecked} />}
             onPress={() => onChange(xor(checkedIds, [prescription.id]))}
           />
         );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatError } from '../../utils/errorText';
 import { Button, PlaceholderList, StatusMessage, Text } from '../ui';
 
 /** Shows what follows the loaded entries. `auditLog` is the result of useAuditEntries. */
@@ -15,7 +16,7 @@ export function AuditLogFooter({ auditLog, isFiltered }) {
         icon="cloud-off-outline"
         tone="neutral"
         title={t('auditLog.errorTitle')}
-        message={t([`errors.${error.code}`, 'errors.unexpected'])}
+        message={formatError(t, error)}
       >
         <Button label={t('common.retry')} onPress={loadNextPage} />
       </StatusMessage>

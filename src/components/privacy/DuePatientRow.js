@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { joinDetails } from '../../utils/joinDetails';
-import { Column, Icon, InlineIconButton, ListCard, ListRow, Row } from '../ui';
+import {
+  CheckboxIcon,
+  Column,
+  InlineIconButton,
+  ListCard,
+  ListRow,
+  Row,
+} from '../ui';
 
 export function DuePatientRow({ patient, selected, onToggle }) {
   const { t } = useTranslation();
@@ -18,13 +25,7 @@ export function DuePatientRow({ patient, selected, onToggle }) {
           <ListRow
             role="checkbox"
             aria-checked={selected}
-            leading={
-              <Icon
-                name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                size={26}
-                color={selected ? 'primary' : 'outline'}
-              />
-            }
+            leading={<CheckboxIcon checked={selected} />}
             title={name}
             subtitle={joinDetails(
               t('retention.archivedOn', {

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useAppLock } from '../../hooks/useAppLock';
 import { useDevice } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { formatError } from '../../utils/errorText';
 import { AuthHeading } from '../auth/AuthHeading';
 import { CenteredLayout } from '../layout';
 import { Banner, Button, ConfirmDialog, LinkButton } from '../ui';
@@ -53,9 +54,7 @@ export function UnlockPrompt() {
         title={t('appLock.lockedTitle')}
         message={t('appLock.lockedMessage')}
       />
-      {errorCode && (
-        <Banner message={t([`errors.${errorCode}`, 'errors.unexpected'])} />
-      )}
+      {errorCode && <Banner message={formatError(t, { code: errorCode })} />}
       <Button
         icon="lock-open-outline"
         label={t('appLock.unlock')}
@@ -73,7 +72,7 @@ export function UnlockPrompt() {
       {isSignOutDialogOpen && (
         <ConfirmDialog
           destructive
-          title={t('appLock.signOutTitle')}
+          title={t('signOut.title')}
           message={t('appLock.signOutMessage')}
           confirmLabel={t('common.signOut')}
           onConfirm={session.signOut}

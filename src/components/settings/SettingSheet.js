@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineApi } from '../../hooks/useOnlineApi';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useToast } from '../../hooks/useToast';
-import { FormSheet, FormTextField } from '../forms';
+import { TextFieldSheet } from '../forms';
 
 /** Edits the field `name` of the member or practice `document`. Takes the props of FormTextField. */
 export function SettingSheet({
@@ -28,20 +28,13 @@ export function SettingSheet({
   });
 
   return (
-    <FormSheet
+    <TextFieldSheet
       form={form}
       title={title}
       saveLabel={t('common.save')}
+      name={name}
       onClose={onClose}
-    >
-      <FormTextField
-        autoFocus
-        form={form}
-        name={name}
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-        {...fieldProps}
-      />
-    </FormSheet>
+      {...fieldProps}
+    />
   );
 }

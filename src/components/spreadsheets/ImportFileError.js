@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWorkbookPicker } from '../../hooks/useWorkbookPicker';
+import { formatError } from '../../utils/errorText';
 import { Button, StatusMessage } from '../ui';
 
 const RETRYABLE_CODES = ['network', 'offline', 'server_error'];
@@ -19,7 +20,7 @@ export function ImportFileError({ error, onRetry }) {
       title={t(
         isRetryable ? 'importPreview.notChecked' : 'importPreview.refused',
       )}
-      message={t([`errors.${error.code}`, 'errors.unexpected'], error.values)}
+      message={formatError(t, error)}
     >
       {isRetryable ? (
         <Button label={t('common.retry')} onPress={onRetry} />

@@ -6,6 +6,7 @@ import {
   selectReapplyErrorCode,
   selectReviewItemName,
 } from '../../store/reviewSelectors';
+import { formatError } from '../../utils/errorText';
 import { Banner, Button, Card, Divider, Row, Text } from '../ui';
 import { DiscardChangeDialog } from './DiscardChangeDialog';
 import { ReapplyButton } from './ReapplyButton';
@@ -32,7 +33,7 @@ export function ReviewCard({ reviewItem }) {
         name={name}
       />
       {errorCode ? (
-        <Banner message={t([`errors.${errorCode}`, 'errors.unexpected'])} />
+        <Banner message={formatError(t, { code: errorCode })} />
       ) : (
         <Divider />
       )}

@@ -2,7 +2,7 @@ import { newPracticeSchema } from '@nextword/domain/signInSchemas';
 import { useTranslation } from 'react-i18next';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useSession } from '../../hooks/useSession';
-import { NameSheet } from './NameSheet';
+import { TextFieldSheet } from '../forms';
 
 const schema = newPracticeSchema.pick({ memberName: true });
 
@@ -32,13 +32,14 @@ export function AcceptInviteSheet({ invite, onRejected, onClose }) {
     save: acceptInvite,
   });
   return (
-    <NameSheet
+    <TextFieldSheet
       form={form}
       title={t('invites.joinTitle', { practiceName })}
       saveLabel={t('invites.join')}
       name="memberName"
-      label={t('createPractice.memberName')}
-      hint={t('invites.nameHint')}
+      type="name"
+      label={t('fields.memberName')}
+      hint={t('settings.nameHint')}
       autoComplete="name"
       onClose={onClose}
     />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { formatError } from '../../utils/errorText';
 import { CenteredLayout } from '../layout';
 import { Banner, Button, Column } from '../ui';
 import { AccountFooter } from './AccountFooter';
@@ -18,12 +19,7 @@ export function NoPracticeLayout({ inviteRequest, children }) {
       {children}
       <Column gap="md">
         <InviteNotice hiddenStatuses={LISTED_STATUSES} />
-        {error && (
-          <Banner
-            tone="error"
-            message={t([`errors.${error.code}`, 'errors.unexpected'])}
-          />
-        )}
+        {error && <Banner tone="error" message={formatError(t, error)} />}
         {invites?.map(invite => (
           <InviteCard
             key={invite.practiceId}

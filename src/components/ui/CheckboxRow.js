@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
+import { CheckboxIcon } from './CheckboxIcon';
 import { Column } from './Column';
-import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,11 +15,7 @@ export function CheckboxRow({ label, checked, onChange, ...props }) {
       style={styles.row}
       {...props}
     >
-      <Icon
-        name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={26}
-        color={checked ? 'primary' : 'outline'}
-      />
+      <CheckboxIcon checked={checked} />
       <Column fill>
         <Text>{label}</Text>
       </Column>

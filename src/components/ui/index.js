@@ -4,6 +4,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
+export { CheckboxIcon } from './CheckboxIcon';
 export { CheckboxRow } from './CheckboxRow';
 export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';

@@ -10,7 +10,7 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 
-/** Signing out is the way out if the database is damaged for good. */
+/** Signing out deletes the database, which is the only recovery if it is corrupt. */
 export function StartupErrorScreen() {
   const { t } = useTranslation();
   const session = useSession();

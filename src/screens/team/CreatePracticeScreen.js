@@ -60,7 +60,7 @@ export function CreatePracticeScreen({ navigation }) {
           autoComplete="name"
           enterKeyHint="done"
           onSubmitEditing={form.submit}
-          label={t('createPractice.memberName')}
+          label={t('fields.memberName')}
         />
         <Button
           label={t('createPractice.submit')}

@@ -1,7 +1,14 @@
-import { FormSheet, FormTextField } from '../forms';
+import { FormSheet } from './FormSheet';
+import { FormTextField } from './FormTextField';
 
-/** A FormSheet whose only field is a name. The remaining props go to the FormTextField. */
-export function NameSheet({ form, title, saveLabel, onClose, ...fieldProps }) {
+/** A FormSheet with one text field. The remaining props go to the FormTextField. */
+export function TextFieldSheet({
+  form,
+  title,
+  saveLabel,
+  onClose,
+  ...fieldProps
+}) {
   return (
     <FormSheet
       form={form}
@@ -12,7 +19,6 @@ export function NameSheet({ form, title, saveLabel, onClose, ...fieldProps }) {
       <FormTextField
         autoFocus
         form={form}
-        type="name"
         enterKeyHint="done"
         onSubmitEditing={form.submit}
         {...fieldProps}
