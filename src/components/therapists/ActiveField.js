@@ -2,22 +2,26 @@ import { getFullName } from '@nextword/domain/text';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, SwitchRow } from '../ui';
+import { useKeepInView } from '../ui/useKeepInView';
 
 export function ActiveField({ form, assignedPatients }) {
   const { t } = useTranslation();
-  const { value: isActive, onChange } = useController({
+  const { field, fieldState } = useController({
     control: form.control,
     name: 'active',
-  }).field;
+  });
+  const { value: isActive, onChange } = field;
+  const hasWarning = !isActive && assignedPatients.length > 0;
+  const viewProps = useKeepInView(hasWarning && fieldState.isDirty);
   return (
-    <Card>
+    <Card {...viewProps}>
       <SwitchRow
         title={t('fields.active')}
         subtitle={t('therapistForm.activeHint')}
         value={isActive}
         onChange={onChange}
       />
-      {!isActive && assignedPatients.length > 0 && (
+      {hasWarning && (
         <Banner
           message={t('therapistForm.deactivationWarning', {
             count: assignedPatients.length,

@@ -2,19 +2,19 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { RevealContext } from './ScrollArea';
 
 /**
- * Returns the props of a View that stays visible while `isFocused`. iOS does not scroll by itself
+ * Returns the props of a View that stays visible while `isEnabled`. iOS does not scroll by itself
  * when the keyboard shrinks the ScrollArea, or when a multiline input grows.
  */
-export function useKeepInView(isFocused) {
+export function useKeepInView(isEnabled) {
   const revealView = useContext(RevealContext);
   const viewRef = useRef(null);
   const [viewHeight, setViewHeight] = useState(0);
 
   useEffect(() => {
-    if (isFocused) {
+    if (isEnabled) {
       revealView?.(viewRef.current);
     }
-  }, [isFocused, revealView, viewHeight]);
+  }, [isEnabled, revealView, viewHeight]);
 
   return {
     ref: viewRef,
