@@ -68,6 +68,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget },
-  fill: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
+  fill: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '30%',
+    paddingHorizontal: spacing.sm,
+  },
   label: { flexShrink: 1 },
 });

@@ -57,15 +57,20 @@ const styles = StyleSheet.create({
     marginVertical: spacing.sm,
     borderRadius: radii.round,
   },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
 });
