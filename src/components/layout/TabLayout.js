@@ -2,7 +2,7 @@ import { sizes, spacing } from '../../theme';
 import { LocationSwitcher } from '../locations/LocationSwitcher';
 import { Column, FloatingButton, Text } from '../ui';
 import { useBottomPadding } from '../ui/useBottomPadding';
-import { BottomInsetContext } from './ContentArea';
+import { BottomInsetContext, useContentPadding } from './ContentArea';
 import { HeaderBar } from './HeaderBar';
 
 /** Returns the distance between the floating tab bar and the bottom of the window. */
@@ -19,6 +19,7 @@ export function TabLayout({
   children,
 }) {
   const bottomInset = useTabBarOffset() + sizes.tabBar;
+  const { paddingHorizontal } = useContentPadding();
   return (
     <Column fill>
       <HeaderBar>
@@ -32,7 +33,11 @@ export function TabLayout({
       </HeaderBar>
       <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
       {floatingAction && (
-        <FloatingButton bottom={bottomInset + spacing.md} {...floatingAction} />
+        <FloatingButton
+          right={paddingHorizontal + spacing.xs}
+          bottom={bottomInset + spacing.md}
+          {...floatingAction}
+        />
       )}
     </Column>
   );

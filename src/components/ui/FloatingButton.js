@@ -1,15 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { radii, shadows, sizes, spacing, useColors } from '../../theme';
+import { radii, shadows, sizes, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function FloatingButton({ icon, label, bottom, onPress }) {
+export function FloatingButton({ icon, label, right, bottom, onPress }) {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, { bottom, backgroundColor: colors.primary }]}
+      style={[
+        styles.button,
+        { right, bottom, backgroundColor: colors.primary },
+      ]}
     >
       <Icon name={icon} size={28} color="onPrimary" />
     </Touchable>
@@ -19,7 +22,6 @@ export function FloatingButton({ icon, label, bottom, onPress }) {
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
-    right: spacing.xl,
     width: sizes.floatingButton,
     height: sizes.floatingButton,
     alignItems: 'center',

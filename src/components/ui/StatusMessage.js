@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Card } from './Card';
 import { Column } from './Column';
 import { IconTile } from './IconTile';
@@ -18,12 +18,17 @@ export function StatusMessage({ icon, tone, title, message, children }) {
           {message}
         </Text>
       </Column>
-      {children && <Column gap="sm">{children}</Column>}
+      {children && (
+        <Column gap="sm" style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xl },
+  actions: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth },
   message: { maxWidth: 280 },
 });
