@@ -1,4 +1,5 @@
 import filter from 'lodash/filter.js';
+import find from 'lodash/find.js';
 import minBy from 'lodash/minBy.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
 
@@ -7,6 +8,8 @@ const LONG_NAME_FIELDS = {
   lastName: 'Schwarzenberger-Hohenlindner',
   birthDate: '2021-03-15',
 };
+
+const OTHER_LOCATION_LAST_NAME = 'Quandt';
 
 /** Gives the admin and the first patient in line a name of 40 characters. */
 function setLongNames({ locations, members, patients }) {
@@ -17,6 +20,13 @@ function setLongNames({ locations, members, patients }) {
   });
   Object.assign(minBy(urgentPatients, 'addedAt'), LONG_NAME_FIELDS);
   members[0].name = 'Anna-Katharina Roth-Schulze zu Wiesental';
+}
+
+function editDocuments(documents) {
+  const { patients, locations } = documents;
+  setLongNames(documents);
+  find(patients, { locationId: locations[1].id }).lastName =
+    OTHER_LOCATION_LAST_NAME;
 }
 
 function findPatientRow({ app }, index) {
@@ -55,6 +65,15 @@ async function captureList(preview, capture) {
   await press(t('waitingList.sort'));
   await capture('sort');
   await press(t('common.close'));
+
+  await press(t('waitingList.filter', { count: 0 }));
+  await press(t('priorities.urgent'), 'checkbox');
+  await press(t('common.close'));
+  await capture('list-filtered');
+  await fill(t('common.search'), OTHER_LOCATION_LAST_NAME);
+  await capture('no-match-filtered');
+  await press(t('waitingList.clearFilter'));
+  await capture('match-at-other-location');
 
   await fill(t('common.search'), 'xyz');
   await capture('no-match');
@@ -116,7 +135,7 @@ async function captureForm({ t, press, fill, findByRole }, capture) {
 }
 
 export async function runScenario(preview, capture) {
-  await signInToDemoPractice(preview, { editDocuments: setLongNames });
+  await signInToDemoPractice(preview, { editDocuments });
   await capture('dashboard');
   await preview.press(preview.t('titles.more'), 'tab');
   await capture('more');

@@ -1,3 +1,4 @@
+import { scrollToText } from '../browser/scrollToText.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
 
 /** Nobody can come on a Saturday, and North has no therapists and no placements. */
@@ -44,12 +45,6 @@ async function openPatient({ app, t, press }, state, index) {
     .click();
 }
 
-function scrollToText({ app, t }, key) {
-  return app
-    .getByText(t(key))
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
-
 async function captureStateSheets(preview, capture) {
   const { t, press } = preview;
   await openPatient(preview, 'place_found', 0);
@@ -65,12 +60,12 @@ async function captureStateSheets(preview, capture) {
 export async function runScenario(preview, capture) {
   const { t, press, waitForText } = preview;
   await signInToDemoPractice(preview, { editDocuments });
-  await scrollToText(preview, 'freeSlots.subtitle');
+  await scrollToText(preview, t('freeSlots.subtitle'));
   await capture('dashboard');
   await captureFillSlot(preview, capture);
 
   await openPatient(preview, 'waiting', 5);
-  await scrollToText(preview, 'waitEstimate.title');
+  await scrollToText(preview, t('waitEstimate.title'));
   await capture('estimate');
   await press(t('common.back'));
 
@@ -94,6 +89,6 @@ export async function runScenario(preview, capture) {
   await press(/North/, 'radio');
   await capture('capacity-no-therapists');
   await openPatient(preview, 'waiting', 0);
-  await scrollToText(preview, 'waitEstimate.title');
+  await scrollToText(preview, t('waitEstimate.title'));
   await capture('no-estimate');
 }

@@ -65,6 +65,7 @@ async function captureRetention({ t, press, waitForText }, capture) {
   await capture('12-retention-confirm');
   await press(t('dataProtection.deletePermanently'));
   await waitForText(t('retention.dueCount', { count: 0 }));
+  await press(t('common.dismiss'));
   await capture('13-retention-empty');
   await press(t('common.back'));
 }

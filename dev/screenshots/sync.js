@@ -1,9 +1,9 @@
-import { writeTombstone } from '../../functions/src/common/tombstones.js';
+import { deletePatientDocument } from '../browser/deletePatientDocument.js';
+import { scrollToText } from '../browser/scrollToText.js';
 import { setConnected } from '../browser/setConnected.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
 import { buildPatient } from '../seed/documentBuilders.js';
 import { writeDocuments } from '../seed/writeDocuments.js';
-import { db } from '../services/adminSdk.js';
 
 // The dashboard opens after one location, but the bar has a sync time only after all of them.
 const FIRST_SYNC_DURATION_MS = 3000;
@@ -14,14 +14,6 @@ const PATIENT_NAMES = [
   ['Otto', 'Quandt'],
   ['Greta', 'Uhlig'],
 ];
-
-function scrollToText({ app }, text) {
-  return app
-    .getByText(text)
-    .filter({ visible: true })
-    .first()
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
 
 /** Signs in to the demo practice with four more patients, whose edits will fail. */
 async function signInWithPatients(preview) {
@@ -107,9 +99,7 @@ async function changeServerData({ patients, locations, members, therapists }) {
     })),
     locations: [{ ...locations[1], archived: true }],
   });
-  const batch = db.batch().delete(db.doc(`patients/${patients[2].id}`));
-  writeTombstone(db, batch, 'patients', patients[2]);
-  await batch.commit();
+  await deletePatientDocument(patients[2]);
 }
 
 async function captureReviewList(preview, capture, { locations }) {

@@ -96,6 +96,7 @@ async function captureLocations({ t, press, fill, waitForText }, capture) {
   await fill(t('locations.name'), 'South');
   await press(t('common.save'));
   await waitForText(t('locations.added', { name: 'South' }));
+  await press(t('common.dismiss'));
   await press(t('common.back'));
 }
 

@@ -1,3 +1,4 @@
+import { scrollToText } from '../browser/scrollToText.js';
 import { signInToDemoPractice } from '../browser/signInToDemoPractice.js';
 import { generateId } from '../seed/documentBuilders.js';
 
@@ -25,9 +26,17 @@ export async function runScenario(preview, capture) {
   await capture('list-inactive');
   await press(/Sara Haas/);
   await capture('detail-inactive');
+  await press(new RegExp(t('recurringTimes.morning')));
+  await scrollToText(
+    preview,
+    t('patientDetail.therapistInactive', { name: 'Sara Haas' }),
+  );
+  await capture('patient-of-inactive');
+  await press(t('common.back'));
   await press(t('common.back'));
 
   await press(t('common.switchLocation', { name: locations[0].name }));
+  await capture('location-switcher');
   await press(new RegExp(t('common.allLocations')), 'radio');
   await press(t('capacityPlanning.title'), 'radio');
   await capture('capacity-all-locations');
@@ -36,4 +45,6 @@ export async function runScenario(preview, capture) {
   await capture('detail');
   await press(t('therapistForm.editTitle'));
   await capture('form');
+  await press(t('fields.active'), 'switch');
+  await capture('form-deactivation');
 }
