@@ -1,7 +1,10 @@
 import once from 'lodash/once';
 import { createSession } from '../../src/session/createSession';
 import { ALL_LOCATIONS } from '../../src/store/locationSelectors';
-import { selectIsPracticeLoaded } from '../../src/store/practiceSelectors';
+import {
+  selectIsPracticeLoaded,
+  selectPreference,
+} from '../../src/store/practiceSelectors';
 import { selectIsLocationLoaded } from '../../src/store/syncSelectors';
 import { createSignedInPhone } from './createPhone';
 import { registerCleanup } from './registerCleanup';
@@ -36,10 +39,10 @@ export function waitForFirstSync(client) {
   );
 }
 
-/** Starts a client for `member` on a new phone and waits for its first sync. */
+/** Starts a client for `member` on a new phone and waits until its listeners have caught up. */
 export async function startSyncedClient(member, wrapApi = api => api) {
   const phone = await createSignedInPhone(member);
   const client = await startClient(phone, wrapApi(phone.createApi()));
-  await waitForFirstSync(client);
+  await waitUntil(() => client.select(selectPreference, 'lastSyncedAt'));
   return client;
 }

@@ -84,7 +84,6 @@ test('returning to the foreground reconnects without waiting for the backoff', a
 
 test('losing the network does not count as a sync', async () => {
   const { patient, client } = await startWithPatient();
-  await waitUntil(() => client.select(selectPreference, 'lastSyncedAt'));
   await client.sync.setPreference('lastSyncedAt', 1000);
 
   client.phone.setOnline(false);

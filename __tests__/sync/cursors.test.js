@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@nextword/domain/dates';
+import { HOUR_MS, MINUTE_MS } from '@nextword/domain/dates';
 import { selectPreference } from '../../src/store/practiceSelectors';
 import { createSignedInPhone } from '../support/createPhone';
 import { seedPractice } from '../support/seedPractice';
@@ -48,5 +48,22 @@ test('a launch does not read the changes that the previous launch caught up with
   });
 
   expect(await syncOnce(phone)).toEqual([patient.id]);
+  expect(await syncOnce(phone)).toEqual([]);
+});
+
+test('a launch reads the changes of the last minute again', async () => {
+  const patient = await practice.addPatient({ updatedAt: Date.now() });
+  await syncOnce(phone);
+
+  expect(await syncOnce(phone)).toEqual([patient.id]);
+});
+
+test('an overlap that ended after the sign-in is not read again', async () => {
+  const overlapEndsAt = Date.now();
+  await practice.addPatient({ updatedAt: overlapEndsAt - MINUTE_MS });
+  // The server time has whole seconds.
+  await waitUntil(() => Date.now() > overlapEndsAt + 1000);
+  await syncOnce(phone);
+
   expect(await syncOnce(phone)).toEqual([]);
 });
