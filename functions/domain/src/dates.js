@@ -14,9 +14,13 @@ export function isTimeZone(name) {
 
 export function isCalendarDate(value) {
   // Date turns 30 February into a day in March, so the result is compared with the input.
+  if (!CALENDAR_DATE_PATTERN.test(value)) {
+    return false;
+  }
+  const date = new Date(value);
   return (
-    CALENDAR_DATE_PATTERN.test(value) &&
-    new Date(value).toJSON()?.slice(0, 10) === value
+    date.getUTCMonth() + 1 === Number(value.slice(5, 7)) &&
+    date.getUTCDate() === Number(value.slice(8))
   );
 }
 

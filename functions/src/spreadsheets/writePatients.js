@@ -3,6 +3,7 @@ import { buildNewPatientFields } from '@nextword/domain/patientSchema';
 import { serializeFields } from '@nextword/domain/timestampFields';
 import { Timestamp } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk.js';
+import memoize from 'lodash/memoize.js';
 import times from 'lodash/times.js';
 import zip from 'lodash/zip.js';
 import { buildSyncFields } from '../common/documents.js';
@@ -13,12 +14,15 @@ const BATCH_SIZE = 100;
 const CONCURRENT_BATCH_COUNT = 5;
 
 // No object literal starts with a spread, which V8 is several times slower at extending.
-function buildPatientData(patient, { admin, importId, calendar, now }) {
+function buildPatientData(
+  patient,
+  { admin, importId, calendar, now, detectGroup },
+) {
   const diagnosis = patient.diagnosis ?? '';
   const fields = buildNewPatientFields(
     {
       practiceId: admin.practiceId,
-      diagnosisGroup: detectDiagnosisGroup(diagnosis),
+      diagnosisGroup: detectGroup(diagnosis),
       preferredSlots: [],
       consent: true,
       ...patient,
@@ -52,9 +56,14 @@ export async function writePatients(db, patients, importOptions) {
   // The list orders patients with the same addedAt by id, so ascending ids keep the file's order.
   const ids = patients.map(() => randomUUID()).sort();
   const batchQueue = chunk(zip(ids, patients), BATCH_SIZE);
+  // Most diagnoses recur. The cache ends with this call, because it holds health data.
+  const options = {
+    ...importOptions,
+    detectGroup: memoize(detectDiagnosisGroup),
+  };
   const workers = times(CONCURRENT_BATCH_COUNT, async () => {
     while (batchQueue.length > 0) {
-      await createDocuments(db, batchQueue.shift(), importOptions);
+      await createDocuments(db, batchQueue.shift(), options);
     }
   });
   // A failure must not release the import lock while other commits are pending.

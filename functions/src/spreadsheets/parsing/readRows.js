@@ -19,11 +19,16 @@ function cleanText(text) {
     .trim();
 }
 
+function padNumber(number, length = 2) {
+  return String(number).padStart(length, '0');
+}
+
+// toISOString is several times slower than the getters.
 function convertDate(value) {
   // A serial number is a float, so 15:00 can arrive as 14:59:59.999.
-  const isoText = new Date(Math.round(value / 1000) * 1000).toISOString();
-  const date = isoText.slice(0, 10);
-  const time = isoText.slice(11, 16);
+  const rounded = new Date(Math.round(value / 1000) * 1000);
+  const date = `${padNumber(rounded.getUTCFullYear(), 4)}-${padNumber(rounded.getUTCMonth() + 1)}-${padNumber(rounded.getUTCDate())}`;
+  const time = `${padNumber(rounded.getUTCHours())}:${padNumber(rounded.getUTCMinutes())}`;
   if (time === '00:00') {
     return { type: 'date', text: formatDottedDate(date), date };
   }

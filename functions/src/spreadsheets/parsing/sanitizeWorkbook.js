@@ -42,7 +42,7 @@ function openArchive(buffer) {
   return function readPart(path) {
     const bytes = parts.get(normalizePath(path));
     return (
-      bytes && new TextDecoder().decode(bytes).replace(/(?<=<\/?)\w+:/g, '')
+      bytes && new TextDecoder().decode(bytes).replace(/(<\/?)\w+:/g, '$1')
     );
   };
 }
