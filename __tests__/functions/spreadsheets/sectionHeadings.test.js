@@ -14,6 +14,9 @@ test.each([
   'Dringende Fälle',
   'Home Visits',
   'Noch nicht erreicht',
+  'Rückruf offen',
+  'Kinder, vormittags',
+  'Hausbesuche (ab Mai)',
   '--- Frau Vogt ---',
 ])('the heading %j is skipped and listed', async text => {
   const { patients, skippedRows } = await parseRows([HEADERS, [text], MIA_ROW]);
@@ -111,6 +114,36 @@ test.each(['Anna Freitag', 'Karl von Stein', 'elif demir'])(
     expect(getIssueCodes(warnings)).toEqual(['name_only', 'diagnosis_missing']);
   },
 );
+
+test.each(['Omar bin Said', 'Lena meyer', 'Meyer, lena', 'Lia und Ben Vogt'])(
+  'a row with only the name %j in sentence case is imported with a warning',
+  async name => {
+    const { patients, warnings } = await parseRows([HEADERS, [name], MIA_ROW]);
+
+    expect(patients).toHaveLength(2);
+    expect(getIssueCodes(warnings)).toContain('name_only');
+  },
+);
+
+describe.each([
+  'Klein, Paul (dringend)',
+  'Paul Klein (Kita Sonnenschein)',
+  'Paul Klein (5 J.)',
+  'Kinder, Tim',
+])('the name %j', name => {
+  test.each([
+    ['alone', null],
+    ['beside a note', 'ruft zurück'],
+  ])('is imported %s', async (description, note) => {
+    const { patients } = await parseRows([
+      [...HEADERS, 'Bemerkung'],
+      [name, null, note],
+      MIA_ROW,
+    ]);
+
+    expect(patients).toMatchObject([{ notes: note }, { diagnosis: 'SES' }]);
+  });
+});
 
 test('a list of names only has no name_only warning', async () => {
   const { warnings } = await parseRows([['Name'], ['Mia Müller']]);

@@ -16,16 +16,29 @@ const HEADING_WORD = new RegExp(
     /\b(\w*anmeldungen|anfragen|referrals|warteliste|waiting list|\w*termine|appointments)\b/,
     /\b(hausbesuche?|visits|\w*gruppen?|groups?|praxis|standort|filiale|clinic|kita|\w*schule|school)\b/,
     /\b(dringend|urgent|erledigt|archive?|sonstige|\w+stoerung(en)?|\w*therapie|therapy)\b/,
+    /\b(noch|nicht|keine?|ohne|bereits|offen|warte[nt]|anrufen|rueckruf|angemeldet|erreicht|abgesagt|kontaktiert)\b/,
+    /\b(not|yet|waiting|pending|contacted|cancell?ed)\b/,
   ]
     .map(pattern => pattern.source)
     .join('|'),
 );
 
-function hasHeadingWord(text) {
-  return HEADING_WORD.test(transliterateText(text));
+// Kinder is a last name too: "Kinder, Tim", but not "Kinder, Montag".
+const LAST_NAME_KINDER = /^kinder, (?!\w+tags?\b|mittwoch)/;
+const TRAILING_REMARK = /(?<=\S) ?\([^()]*\)$/;
+
+/** "Klein, Paul (dringend)" gives "Klein, Paul". */
+function removeRemark(text) {
+  return text.replace(TRAILING_REMARK, '');
 }
 
-// The words of a name are capitalised alike, apart from "von" and the like.
+function hasHeadingWord(text) {
+  return HEADING_WORD.test(
+    transliterateText(removeRemark(text)).replace(LAST_NAME_KINDER, ''),
+  );
+}
+
+// Typical of a heading, but "Omar bin Said" and a mistyped "Lena meyer" have it too.
 function hasSentenceCase(text) {
   const [firstWord, ...otherWords] = text.split(/[\s,]+/);
   return (
@@ -39,9 +52,7 @@ function hasSentenceCase(text) {
 /** True for "März 2026", "Stand: heute", "--- Neu ---", "Home visits" and "Kinder Montag". */
 export function isHeadingText(text) {
   return (
-    /^[^,]*[\d:]|^[-–—=*_#>]/.test(text) ||
-    hasSentenceCase(text) ||
-    hasHeadingWord(text)
+    /^[^,]*[\d:]|^[-–—=*_#>]/.test(removeRemark(text)) || hasHeadingWord(text)
   );
 }
 
@@ -64,7 +75,7 @@ function getBareNameCells({ cells }, columnsByNumber) {
 
 /**
  * Maps each of `rows` that has only name cells to 'heading', to null for a patient, or to
- * 'uncertain' for a plausible name in a list whose other rows have more values.
+ * 'uncertain' for a plausible name in a list whose other rows have more values, or in sentence case.
  */
 export function classifyBareRows(rows, columnsByNumber) {
   const bareRows = rows
@@ -89,13 +100,13 @@ export function classifyBareRows(rows, columnsByNumber) {
       return 'heading';
     }
     if (text.includes(',')) {
-      return null;
+      return hasSentenceCase(text) ? 'uncertain' : null;
     }
     // A column has no ambiguousName if most of its names have a comma.
     if ((isBold && isBoldUnusual) || (isBareUnusual && !ambiguousName)) {
       return 'heading';
     }
-    return isBareUnusual ? 'uncertain' : null;
+    return isBareUnusual || hasSentenceCase(text) ? 'uncertain' : null;
   }
 
   return new Map(
