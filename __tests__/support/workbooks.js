@@ -49,3 +49,11 @@ export function parseColumn(header, values, options) {
 export function getIssueCodes(reports) {
   return reports.flatMap(report => report.issues.map(issue => issue.code));
 }
+
+/** Each of `lines` holds the cells of a row, separated by "|". */
+export function parseLines(lines, options) {
+  return parseRows(
+    lines.map(line => line.split('|').map(text => text || null)),
+    options,
+  );
+}

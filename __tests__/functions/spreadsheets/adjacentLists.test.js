@@ -1,18 +1,10 @@
 import { buildPatientRows } from '../../../dev/seed/buildWorkbook';
 import { getRejectionCode } from '../../support/createHandlerContext';
-import { parseRows } from '../../support/workbooks';
+import { parseLines, parseRows } from '../../support/workbooks';
 
 const MIA = { lastName: 'Müller', firstName: 'Mia', diagnosis: 'SES' };
 const ELIF = { lastName: 'Demir', firstName: 'Elif', diagnosis: 'Stottern' };
 const KARL = { lastName: 'Brandt', firstName: 'Karl', diagnosis: 'Aphasie' };
-
-/** Each of `lines` holds the cells of a row, separated by "|". */
-function parseLines(lines, options) {
-  return parseRows(
-    lines.map(line => line.split('|').map(text => text || null)),
-    options,
-  );
-}
 
 test.each([
   [
@@ -194,6 +186,106 @@ test('a list without last names does not take those of the list beside it', asyn
 
   expect(patients).toMatchObject([KARL]);
   expect(skippedRows).toMatchObject([{ name: 'Mia' }]);
+});
+
+test.each([
+  [
+    'the titles of two groups',
+    'Kinder|||Erwachsene',
+    'Kind|Geburtsdatum||Name|Telefon',
+  ],
+  [
+    'the titles of two towns',
+    'Stuttgart|||Esslingen',
+    'Name|Geburtsdatum||Name|Telefon',
+  ],
+  [
+    'the titles of two therapists',
+    'Therapeutin Vogt|||Therapeutin Haas',
+    'Name|Geburtsdatum||Name|Telefon',
+  ],
+  [
+    'the titles of two professions',
+    'Ergotherapie|||Logopädie',
+    'Name|Geburtsdatum||Name|Telefon',
+  ],
+  [
+    'the titles of two insurances',
+    'Kasse|||Privatversicherte',
+    'Name|Geburtsdatum||Name|Telefon',
+  ],
+  [
+    'a diagnosis on the right only',
+    '',
+    'Kind|Geburtsdatum||Name|Telefon|Diagnose',
+  ],
+])(
+  'with %s, each patient keeps their own phone number',
+  async (description, titleLine, headerLine) => {
+    const { patients } = await parseLines([
+      titleLine,
+      headerLine,
+      'Müller, Mia|01.02.2019||Brandt, Karl|0711 123456',
+    ]);
+
+    expect(patients).toMatchObject([
+      { firstName: 'Mia', phone: null },
+      { firstName: 'Karl', phone: '0711 123456' },
+    ]);
+  },
+);
+
+test('a child does not take the diagnosis of the adult in the same row', async () => {
+  const { patients } = await parseLines([
+    'Kinder|||Erwachsene',
+    'Kind|Geburtsdatum||Name|Telefon|Diagnose',
+    'Müller, Mia|01.02.2019||Brandt, Karl|0711 123456|Aphasie',
+  ]);
+
+  expect(patients).toMatchObject([{ firstName: 'Mia', diagnosis: null }, KARL]);
+});
+
+describe.each([
+  [
+    'two name columns on the left',
+    [
+      'Nachname|Vorname|Diagnose||Name|Diagnose',
+      'Müller|Mia|SES||Karl Brandt|Aphasie',
+      'Demir|Elif|Stottern',
+    ],
+  ],
+  [
+    'two name columns on the right',
+    [
+      'Name|Diagnose||Nachname|Vorname|Diagnose',
+      'Karl Brandt|Aphasie||Müller|Mia|SES',
+      '|||Demir|Elif|Stottern',
+    ],
+  ],
+  [
+    'names with commas',
+    [
+      'Name|Diagnose||Name|Diagnose',
+      'Müller, Mia|SES||Karl Brandt|Aphasie',
+      'Demir, Elif|Stottern',
+    ],
+  ],
+])('names without a comma beside %s', (description, lines) => {
+  test('are read with the first name first', async () => {
+    const { patients } = await parseLines(lines);
+
+    expect(patients).toEqual(
+      expect.arrayContaining(
+        [MIA, ELIF, KARL].map(patient => expect.objectContaining(patient)),
+      ),
+    );
+  });
+
+  test('make the preview ask for their order', async () => {
+    const { columns } = await parseLines(lines);
+
+    expect(columns[0].ambiguousName).toBe('Karl Brandt');
+  });
 });
 
 test('the row limit applies to the lists together', async () => {

@@ -5,6 +5,7 @@ import { describeColumns, getSamples } from './parsing/describeColumns.js';
 import { chooseTable, findTables } from './parsing/findTables.js';
 import { enforceLimit } from './parsing/limits.js';
 import { loadSheets } from './parsing/loadSheets.js';
+import { buildNonPatientReports } from './parsing/nonPatientTables.js';
 import { readRows } from './parsing/readRows.js';
 import { splitTables } from './parsing/splitTables.js';
 
@@ -48,15 +49,26 @@ export async function parseWorkbook(
     row => row.rowNumber === headerRowNumber - 1,
   );
   const groupCells = groupRow?.cells ?? [];
-  const { tables: sheetTables, hasAdjacentLists } = splitTables({
+  const {
+    tables: sheetTables,
+    nonPatientTables,
+    hasAdjacentLists,
+  } = splitTables({
     titleCells: groupCells,
     headerCells: headerRow?.cells ?? [],
     rows: filledRows.filter(row => row.rowNumber > headerRowNumber),
   });
   const { headerCells, rows } = alignTables(sheetTables);
-  enforceLimit('too_many_rows', table.isTruncated ? Infinity : rows.length);
+  const nonPatientReports = nonPatientTables.flatMap(buildNonPatientReports);
+  const rowCount = rows.length + nonPatientReports.length;
+  enforceLimit('too_many_rows', table.isTruncated ? Infinity : rowCount);
 
   const columns = describeColumns({ groupCells, headerCells, rows }, layout);
+  const { patients, skippedRows, warnings } = collectPatients(rows, columns, {
+    today,
+    storedKeys,
+    isDate1904: table.isDate1904,
+  });
   return {
     sheetNames: tables.map(({ name }) => name),
     sheetName: table.name,
@@ -65,13 +77,11 @@ export async function parseWorkbook(
       samples: getSamples(cells),
     })),
     headerRowNumber,
-    rowCount: rows.length,
+    rowCount,
     hasAdjacentLists,
     columns,
-    ...collectPatients(rows, columns, {
-      today,
-      storedKeys,
-      isDate1904: table.isDate1904,
-    }),
+    patients,
+    skippedRows: [...skippedRows, ...nonPatientReports],
+    warnings,
   };
 }

@@ -3,9 +3,10 @@ import { getHeaderKey } from './headerRows.js';
 import { joinNameColumns } from './joinNameColumns.js';
 import { enforceLimit } from './limits.js';
 
-function moveCells(row, columnNumbers) {
+function moveCells(row, columnNumbers, tableIndex) {
   const cells = row.cells.map(cell => ({
     ...cell,
+    tableIndex,
     columnNumber: columnNumbers.get(cell.columnNumber) ?? cell.columnNumber,
   }));
   return { ...row, cells };
@@ -24,7 +25,8 @@ function getLastColumnNumber(tables) {
 
 /**
  * Returns the `rows` of all `tables`, with each cell in the first table's column of the same header.
- * `headerCells` gains a column for each header that the first table lacks.
+ * `headerCells` gains a column for each header that the first table lacks. The cells of the further
+ * tables gain a `tableIndex`.
  */
 export function alignTables(tables) {
   if (tables.length === 1) {
@@ -59,9 +61,9 @@ export function alignTables(tables) {
     );
   }
 
-  const otherRows = otherTables.flatMap(table => {
+  const otherRows = otherTables.flatMap((table, index) => {
     const columnNumbers = mapColumnNumbers(table.headerCells);
-    return table.rows.map(row => moveCells(row, columnNumbers));
+    return table.rows.map(row => moveCells(row, columnNumbers, index + 1));
   });
   return { headerCells, rows: [...firstTable.rows, ...otherRows] };
 }

@@ -5,22 +5,28 @@ import {
   REPEATABLE_FIELDS,
 } from '@nextword/domain/importMapping';
 import difference from 'lodash/difference.js';
+import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
+import { hasPatientWord, isNameHeaderField } from './headerNames.js';
 import {
-  hasPatientWord,
-  hasStaffWord,
-  isNameHeaderField,
-} from './headerNames.js';
+  isNonPatientTitle,
+  isRelativeTitle,
+  isStaffTitle,
+} from './listTitles.js';
 import { isHeadingText } from './sectionHeadings.js';
 
 const YES_OR_NO = /^(x|ja|nein|yes|no)$/i;
 
+// Each table of a sheet can write its names another way, so none may outvote another.
 function hasMostlyCommas(cells) {
   const nameCells = cells.filter(cell => !isHeadingText(cell.text));
   const countedCells = nameCells.length > 0 ? nameCells : cells;
-  const commaCells = countedCells.filter(cell => cell.text.includes(','));
-  return commaCells.length * 2 >= countedCells.length;
+  return Object.values(groupBy(countedCells, 'tableIndex')).every(
+    tableCells =>
+      tableCells.filter(cell => cell.text.includes(',')).length * 2 >=
+      tableCells.length,
+  );
 }
 
 /** Returns an example if most names lack a comma, because "Müller Mia" looks like "Mia Müller". */
@@ -70,6 +76,7 @@ function rankColumns(columns, groupCells) {
       // Beside "Name des Kindes", "Name" is a parent's.
       column => !hasPatientWord(column.header),
       column => !hasPatientWord(getGroupHeader(column, groupCells)),
+      column => isNonPatientTitle(getGroupHeader(column, groupCells)),
     ],
   );
 }
@@ -90,7 +97,8 @@ function getHeaderField(column, columns) {
 
 /**
  * Leaves out the columns from a repeated name header on, if they have a title such as "Team" or
- * repeat a detail too. splitTables found no second list of patients there.
+ * repeat a detail too. splitTables found no second list of patients there. If the title of the
+ * first columns is a relative's, it leaves out those instead.
  */
 function getPatientColumns(columns, groupCells) {
   const headers = columns.map(column => column.header.toLowerCase());
@@ -105,15 +113,19 @@ function getPatientColumns(columns, groupCells) {
     return columns;
   }
   const title = getGroupHeader(nameColumn, groupCells);
-  const hasStaffTitle =
-    hasStaffWord(title) && title !== getGroupHeader(columns[0], groupCells);
+  const firstTitle = getGroupHeader(columns[0], groupCells);
+  const hasStaffTitle = isStaffTitle(title) && title !== firstTitle;
   // A parent's columns beside the child's repeat at most the name and the birth date.
   const repeatsDetail = detailColumns.some(
     column => column.headerMatch.field !== 'birthDate',
   );
-  return hasStaffTitle || repeatsDetail
-    ? difference(columns.slice(0, columns.indexOf(nameColumn)), repeatedColumns)
-    : columns;
+  if (!hasStaffTitle && !repeatsDetail) {
+    return columns;
+  }
+  const nameIndex = columns.indexOf(nameColumn);
+  return isRelativeTitle(firstTitle) && !isNonPatientTitle(title)
+    ? columns.slice(nameIndex)
+    : difference(columns.slice(0, nameIndex), repeatedColumns);
 }
 
 /** Returns the field of each column that has a known header, by its letter. */

@@ -1,11 +1,19 @@
 // A header row that names a person twice holds either two lists or a patient and a relative.
 import { NAME_FIELDS } from '@nextword/domain/importMapping';
 import intersectionBy from 'lodash/intersectionBy.js';
+import partition from 'lodash/partition.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import xorBy from 'lodash/xorBy.js';
-import { hasPatientWord, hasStaffWord, matchHeader } from './headerNames.js';
+import { hasPatientWord } from './headerNames.js';
 import { getHeaderKey } from './headerRows.js';
+import {
+  getListTitle,
+  isNonPatientTitle,
+  isPatientTitle,
+  isRelativeTitle,
+  isStaffTitle,
+} from './listTitles.js';
 
 // A relative has a name, a birth date and a phone number too, but none of these.
 const PATIENT_ONLY_KEYS = [
@@ -14,10 +22,13 @@ const PATIENT_ONLY_KEYS = [
   'addedDate',
   'locationName',
 ];
-const CONTACT_TITLE = /[ck]onta[ck]t/i;
 
 const isName = header => NAME_FIELDS.includes(header.key);
-const findLastName = headers => headers.find(({ key }) => key === 'lastName');
+const isLastName = header => header.key === 'lastName';
+const isDiagnosis = header => header.key === 'diagnosis';
+const isPatientOnly = header => PATIENT_ONLY_KEYS.includes(header.key);
+const isPatientDetail = header =>
+  isPatientOnly(header) || header.key === 'birthDate';
 
 // "Vorname" directly after the first "Nachname" continues the same name.
 function startsName(headers, index) {
@@ -59,33 +70,79 @@ function findStartIndex(headers, nameIndex) {
   return nameIndex - repeatedHeaders.length;
 }
 
-function hasOtherPersonTitle(titleCells, startColumnNumber) {
-  return titleCells.some(
-    ({ text, columnNumber }) =>
-      matchHeader(text)?.field === 'guardianName' ||
-      (columnNumber >= startColumnNumber &&
-        (hasStaffWord(text) || CONTACT_TITLE.test(text))),
+function getTitles(left, right, titleCells) {
+  const [leftCells, rightCells] = partition(
+    titleCells,
+    cell => cell.columnNumber < right[0].columnNumber,
+  );
+  const nextGapHeader = right.slice(1).find(header => header.followsGap);
+  return {
+    leftTitle: getListTitle({ titleCells: leftCells, headerCells: left }),
+    rightTitle: getListTitle({ titleCells: rightCells, headerCells: right }),
+    // A title can also be centred above the columns.
+    hasNonPatientTitle: rightCells
+      .filter(
+        cell => cell.columnNumber < (nextGapHeader?.columnNumber ?? Infinity),
+      )
+      .slice(0, 1)
+      .some(cell => isNonPatientTitle(cell.text)),
+  };
+}
+
+// "Kinder" beside "Erwachsene" are two lists, whereas "Kind" begins the columns of one patient.
+function areListTitles(leftTitle, rightTitle) {
+  return (
+    isPatientTitle(rightTitle) ||
+    Boolean(leftTitle && rightTitle && !hasPatientWord(leftTitle))
+  );
+}
+
+/** True if `right` has headers that the columns of a relative would not have. */
+function hasPatientHeaders(left, right, leftTitle) {
+  const repeatedHeaders = intersectionBy(left, right, 'key');
+  const extendsLeftHeaders =
+    repeatedHeaders.length === left.length &&
+    left.some(header => !isName(header) && header.key !== 'birthDate');
+  const followsStaff =
+    isStaffTitle(leftTitle) &&
+    !left.some(isPatientDetail) &&
+    right.some(isPatientDetail);
+  return (
+    right.some(isDiagnosis) ||
+    repeatedHeaders.some(isPatientOnly) ||
+    extendsLeftHeaders ||
+    followsStaff
   );
 }
 
 function areSeparateLists(left, right, titleCells) {
   const repeatedHeaders = intersectionBy(left, right, 'text');
-  if (repeatedHeaders.some(({ key }) => PATIENT_ONLY_KEYS.includes(key))) {
+  if (repeatedHeaders.some(isDiagnosis)) {
     return true;
   }
-  const [leftName, rightName] = [left, right].map(findLastName);
-  if (!leftName || !rightName) {
+  const { leftTitle, rightTitle, hasNonPatientTitle } = getTitles(
+    left,
+    right,
+    titleCells,
+  );
+  const hasGap = right[0].followsGap;
+  if (hasNonPatientTitle || isRelativeTitle(leftTitle)) {
+    // A relative belongs to the patient of the row. findNonPatientTables handles a list of staff.
+    return hasGap && isStaffTitle(rightTitle);
+  }
+  if (repeatedHeaders.some(isPatientOnly)) {
+    return true;
+  }
+  if (!left.some(isLastName) || !right.some(isLastName)) {
     return false;
   }
   const hasEqualHeaders = xorBy(left, right, 'text').length === 0;
   const isSetApart =
-    right[0].followsGap &&
+    hasGap &&
     !right.every(isName) &&
-    hasPatientWord(leftName.text) === hasPatientWord(rightName.text);
-  return (
-    (hasEqualHeaders || isSetApart) &&
-    !hasOtherPersonTitle(titleCells, right[0].columnNumber)
-  );
+    (hasPatientHeaders(left, right, leftTitle) ||
+      areListTitles(leftTitle, rightTitle));
+  return hasEqualHeaders || isSetApart;
 }
 
 /**

@@ -74,7 +74,6 @@ const EXCLUSION_PATTERNS = {
 // It can be any date, so a more specific header takes precedence.
 const GENERIC_DATE_HEADER = /^(datum|date)$/;
 const PATIENT_WORD = /\b(pat|patient\w*|[ck]lient\w*|kind(es)?|child)\b/i;
-const STAFF_WORD = /[aä]e?rzt|therapeut|team|doctor|therapist|staff/i;
 
 function findExactField(text) {
   return Object.keys(EXACT_PATTERNS).find(field =>
@@ -92,10 +91,6 @@ function findPartialField(text) {
 
 export function hasPatientWord(header) {
   return PATIENT_WORD.test(header);
-}
-
-export function hasStaffWord(title) {
-  return STAFF_WORD.test(title);
 }
 
 /** `field` is a result of matchHeader. */

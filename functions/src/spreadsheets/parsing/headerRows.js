@@ -14,7 +14,7 @@ export function getHeaderKey({ text }) {
   return FULL_NAME_FIELDS.includes(field) ? 'lastName' : field;
 }
 
-function isNameHeader(cell) {
+export function isNameHeader(cell) {
   return NAME_FIELDS.includes(getHeaderKey(cell));
 }
 

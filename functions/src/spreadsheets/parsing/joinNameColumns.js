@@ -12,7 +12,7 @@ function hasCombinedNames(table) {
   return findHeader(table, 'lastName') && !findHeader(table, 'firstName');
 }
 
-function joinNames(table) {
+function joinNames(table, headerText) {
   const nameColumnNumbers = ['lastName', 'firstName'].map(
     key => findHeader(table, key).columnNumber,
   );
@@ -34,14 +34,24 @@ function joinNames(table) {
     return [joinedCell, ...otherCells];
   }
   return {
-    headerCells: joinCells(table.headerCells),
+    headerCells: joinCells(table.headerCells).map(cell =>
+      cell.columnNumber === nameColumnNumbers[0]
+        ? { ...cell, text: headerText }
+        : cell,
+    ),
     rows: table.rows.map(row => ({ ...row, cells: joinCells(row.cells) })),
   };
 }
 
 /** If one of `tables` has both names in one column, gives the others such a column too. */
 export function joinNameColumns(tables) {
-  return tables.some(hasCombinedNames)
-    ? tables.map(table => (hasSplitNames(table) ? joinNames(table) : table))
-    : tables;
+  const combinedTable = tables.find(hasCombinedNames);
+  if (!combinedTable) {
+    return tables;
+  }
+  // A joined header "Nachname, Vorname" would impose its order on the names without a comma.
+  const { text } = findHeader(combinedTable, 'lastName');
+  return tables.map(table =>
+    hasSplitNames(table) ? joinNames(table, text) : table,
+  );
 }

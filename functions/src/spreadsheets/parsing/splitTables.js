@@ -1,6 +1,8 @@
 // A table is `{ titleCells, headerCells, rows }`, where `titleCells` are the row above the headers.
+import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
+import xorBy from 'lodash/xorBy.js';
 import { findSecondListColumn } from './findSecondList.js';
 import { matchHeader } from './headerNames.js';
 import {
@@ -9,8 +11,10 @@ import {
   hasRepeatedHeader,
   isHeaderCell,
   isHeaderRow,
+  isNameHeader,
 } from './headerRows.js';
 import { enforceLimit } from './limits.js';
+import { findNonPatientTables } from './nonPatientTables.js';
 import { hasValues } from './readRows.js';
 
 function getKnownHeaders({ headerCells }) {
@@ -60,6 +64,31 @@ function startsSection({ splitColumnNumber }, cells, headerTexts) {
   );
 }
 
+// Titles have empty cells between them, unlike the values of a patient.
+function areTitles(cells) {
+  return cells.every(
+    (cell, index) =>
+      cell.type === 'text' &&
+      cell.columnNumber !== cells[index - 1]?.columnNumber + 1,
+  );
+}
+
+/** Returns the titles of the `headerCells` that follow `section`. */
+function findTitleCells(section, headerCells) {
+  // The title of a list that begins lower can stand in the title or header row of its neighbour.
+  const topRows = section.headerCells.some(isNameHeader)
+    ? []
+    : [section.titleCells, section.headerCells];
+  const previousCells =
+    section.rows.at(-1)?.cells ?? topRows.findLast(cells => cells.length > 0);
+  if (previousCells && areTitles(previousCells)) {
+    return previousCells;
+  }
+  const isContinuation =
+    xorBy(section.headerCells, headerCells, 'text').length === 0;
+  return isContinuation ? section.titleCells : [];
+}
+
 function splitIntoSections(table, headerTexts) {
   const sections = [createSection(table)];
   for (const row of table.rows) {
@@ -73,7 +102,7 @@ function splitIntoSections(table, headerTexts) {
       );
     }
     if (startsSection(section, cells, headerTexts)) {
-      const titleCells = section.rows.at(-1)?.cells ?? [];
+      const titleCells = findTitleCells(section, cells);
       sections.push(createSection({ titleCells, headerCells: cells }));
     } else {
       section.rows.push(row);
@@ -113,7 +142,8 @@ function splitIntoLists(section, headerTexts) {
 
 /**
  * A sheet can have further tables below and beside `firstTable`, whose rows include theirs. Returns
- * all `tables`, from top to bottom and from left to right, and `hasAdjacentLists`.
+ * the `tables` of patients, from top to bottom and from left to right, the `nonPatientTables`, and
+ * `hasAdjacentLists` if lists stand side by side and none is left out.
  */
 export function splitTables(firstTable) {
   const columnNumbers = new Set();
@@ -127,10 +157,15 @@ export function splitTables(firstTable) {
 
   const headerTexts = getHeaderTexts(firstTable.headerCells);
   const sections = splitIntoSections(firstTable, headerTexts);
+  const tables = sections
+    .flatMap(section => splitIntoLists(section, headerTexts))
+    .filter((table, index) => index === 0 || table.rows.length > 0);
+  const nonPatientTables = findNonPatientTables(tables);
   return {
-    tables: sections
-      .flatMap(section => splitIntoLists(section, headerTexts))
-      .filter((table, index) => index === 0 || table.rows.length > 0),
-    hasAdjacentLists: sections.some(section => section.splitColumnNumber),
+    tables: difference(tables, nonPatientTables),
+    nonPatientTables,
+    hasAdjacentLists:
+      nonPatientTables.length === 0 &&
+      sections.some(section => section.splitColumnNumber),
   };
 }

@@ -1,0 +1,194 @@
+import { parseLines } from '../../support/workbooks';
+
+describe.each([
+  [
+    'repeats the location',
+    [
+      '||||Team',
+      'Name|Diagnose|Standort||Name|Standort',
+      'Müller, Mia|SES|Nord||Vogt, Lena|Süd',
+    ],
+  ],
+  [
+    'has other name headers',
+    [
+      '||||Team',
+      'Nachname|Vorname|Diagnose||Name|Telefon',
+      'Müller|Mia|SES||Vogt, Lena|0711 123456',
+    ],
+  ],
+  [
+    'stands on the left',
+    [
+      'Team',
+      'Name|Telefon||Name|Diagnose',
+      'Vogt, Lena|0711 123456||Müller, Mia|SES',
+    ],
+  ],
+  [
+    'stands on the left with equal headers',
+    [
+      'Team',
+      'Name|Telefon||Name|Telefon',
+      'Vogt, Lena|0711 123456||Müller, Mia',
+    ],
+  ],
+  [
+    'stands on the left of birth dates',
+    [
+      'Team',
+      'Name|Telefon||Name|Geburtsdatum',
+      'Vogt, Lena|0711 123456||Müller, Mia|01.02.2019',
+    ],
+  ],
+  [
+    'begins lower',
+    [
+      'Name|Diagnose',
+      'Müller, Mia|SES||Team',
+      '|||Name|Telefon',
+      '|||Vogt, Lena|0711 123456',
+    ],
+  ],
+  [
+    'has its title in the header row',
+    [
+      'Name|Diagnose||Team',
+      'Müller, Mia|SES||Name|Telefon',
+      '|||Vogt, Lena|0711 123456',
+    ],
+  ],
+  [
+    'stands below',
+    [
+      'Name|Diagnose',
+      'Müller, Mia|SES',
+      'Team',
+      'Name|Telefon',
+      'Vogt, Lena|0711 123456',
+    ],
+  ],
+])('a list of staff that %s', (description, lines) => {
+  test('adds no patient and no phone number', async () => {
+    const { patients } = await parseLines(lines);
+
+    expect(patients).toMatchObject([{ firstName: 'Mia', phone: null }]);
+  });
+
+  test('is listed as skipped with its title', async () => {
+    const { skippedRows } = await parseLines(lines);
+
+    expect(skippedRows.at(-1)).toMatchObject({
+      name: 'Vogt, Lena',
+      issues: [{ code: 'non_patient_list', text: 'Team' }],
+    });
+  });
+});
+
+function parseSecondPerson(title) {
+  return parseLines([
+    `||||${title}`,
+    'Name|Vorname|Geburtsdatum||Name|Vorname|Telefon',
+    'Müller|Mia|01.02.2019||Müller|Sabine|0711 123456',
+  ]);
+}
+
+test.each(['', 'Eltern', 'Rechnungsempfänger', 'Versicherter'])(
+  'a second person under the title %j gives the child a phone number',
+  async title => {
+    const { patients } = await parseSecondPerson(title);
+
+    expect(patients).toMatchObject([
+      { firstName: 'Mia', phone: '0711 123456' },
+    ]);
+  },
+);
+
+test.each(['Erzieherin', 'Logopädin', 'Kinderärztin'])(
+  'a second person under the title %j gives the child nothing',
+  async title => {
+    const { patients } = await parseSecondPerson(title);
+
+    expect(patients).toMatchObject([{ firstName: 'Mia', phone: null }]);
+  },
+);
+
+test.each([
+  [
+    'repeat the date',
+    [
+      '||||Eltern',
+      'Name|Diagnose|Datum||Name|Telefon|Datum',
+      'Müller, Mia|SES|15.01.2026||Müller, Sabine|0711 123456|16.01.2026',
+    ],
+  ],
+  [
+    'come first',
+    [
+      'Eltern|||Kinder',
+      'Name|Telefon||Name|Diagnose',
+      'Müller, Sabine|0711 123456||Müller, Mia|SES',
+    ],
+  ],
+  [
+    'come first and repeat the phone',
+    [
+      'Eltern|||Kinder',
+      'Name|Telefon||Name|Telefon',
+      'Müller, Sabine|0711 123456||Müller, Mia',
+    ],
+  ],
+  [
+    'come before the date of the patient',
+    [
+      'Name|Geburtsdatum||Name|Telefon|Anmeldedatum',
+      'Müller, Mia|01.02.2019||Müller, Sabine|0711 123456|15.01.2026',
+    ],
+  ],
+])(
+  'the columns of a parent that %s add no patient',
+  async (description, lines) => {
+    const { patients } = await parseLines(lines);
+
+    expect(patients).toMatchObject([{ firstName: 'Mia' }]);
+  },
+);
+
+test.each([
+  [
+    'repeats the diagnosis column',
+    [
+      '|||Therapeutin Haas',
+      'Name|Diagnose||Name|Diagnose',
+      'Müller, Mia|SES||Brandt, Karl|Aphasie',
+    ],
+  ],
+  [
+    'continues below repeated headers',
+    [
+      'Therapeutin Haas',
+      'Name|Telefon',
+      'Müller, Mia|0711 123456',
+      'Name|Telefon',
+      'Brandt, Karl',
+    ],
+  ],
+  [
+    'is called a waiting list',
+    [
+      '|||Warteliste Team Nord',
+      'Name|Telefon||Name|Telefon',
+      'Müller, Mia|||Brandt, Karl',
+    ],
+  ],
+])(
+  'a list under a staff title that %s holds patients',
+  async (description, lines) => {
+    const { patients } = await parseLines(lines);
+
+    expect(patients).toMatchObject([
+      { firstName: 'Mia' },
+      { firstName: 'Karl' },
+    ]);
+  },
+);
