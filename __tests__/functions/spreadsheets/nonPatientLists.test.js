@@ -85,6 +85,64 @@ describe.each([
   });
 });
 
+test.each([
+  [
+    'without an empty column',
+    [
+      '|||Team',
+      'Nachname|Vorname|Diagnose|Name|Telefon',
+      'Müller|Mia|SES|Vogt, Lena|0711 123456',
+    ],
+  ],
+  [
+    'under a centred title',
+    [
+      '|||||Team',
+      'Nachname|Vorname|Diagnose||Name|Telefon',
+      'Müller|Mia|SES||Vogt, Lena|0711 123456',
+    ],
+  ],
+])('the phone number of staff %s is left out', async (description, lines) => {
+  const { patients } = await parseLines(lines);
+
+  expect(patients).toMatchObject([{ firstName: 'Mia', phone: null }]);
+});
+
+test('a parent between two lists is no patient', async () => {
+  const { patients } = await parseLines([
+    'Kinder|||Eltern|||Erwachsene',
+    'Name|Diagnose||Name|Telefon||Name|Diagnose',
+    'Müller, Mia|SES||Müller, Sabine|0711 123456||Brandt, Karl|Aphasie',
+  ]);
+
+  expect(patients).toMatchObject([
+    { firstName: 'Mia', phone: '0711 123456', diagnosis: 'SES' },
+    { firstName: 'Karl', phone: null, diagnosis: 'Aphasie' },
+  ]);
+});
+
+test('a date beside the title of the sheet does not begin a second list', async () => {
+  const { patients } = await parseLines([
+    'Warteliste|||Stand: 01.01.2026',
+    'Name|Geburtsdatum||Name|Telefon',
+    'Müller, Mia|01.02.2019||Müller, Sabine|0711 123456',
+  ]);
+
+  expect(patients).toMatchObject([{ firstName: 'Mia' }]);
+});
+
+test('a table under the title "Kontaktiert" holds patients', async () => {
+  const { patients } = await parseLines([
+    'Name|Telefon',
+    'Müller, Mia|0711 123456',
+    'Kontaktiert',
+    'Name|Telefon',
+    'Brandt, Karl',
+  ]);
+
+  expect(patients).toMatchObject([{ firstName: 'Mia' }, { firstName: 'Karl' }]);
+});
+
 function parseSecondPerson(title) {
   return parseLines([
     `||||${title}`,
@@ -93,7 +151,13 @@ function parseSecondPerson(title) {
   ]);
 }
 
-test.each(['', 'Eltern', 'Rechnungsempfänger', 'Versicherter'])(
+test.each([
+  '',
+  'Eltern',
+  'Eltern der Kinder',
+  'Rechnungsempfänger',
+  'Versicherter',
+])(
   'a second person under the title %j gives the child a phone number',
   async title => {
     const { patients } = await parseSecondPerson(title);

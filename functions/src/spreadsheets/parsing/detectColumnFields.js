@@ -95,10 +95,27 @@ function getHeaderField(column, columns) {
   return hasFirstNames ? 'firstName' : headerMatch.field;
 }
 
+/** Leaves out the columns under a title such as "Team", if the headers name a second person. */
+function omitStaffColumns(columns, groupCells) {
+  const nameColumns = columns.filter(
+    ({ headerMatch }) =>
+      isNameHeaderField(headerMatch?.field) &&
+      headerMatch.field !== 'firstName',
+  );
+  if (nameColumns.length < 2) {
+    return columns;
+  }
+  const firstTitle = getGroupHeader(nameColumns[0], groupCells);
+  return columns.filter(column => {
+    const title = getGroupHeader(column, groupCells);
+    return title === firstTitle || !isStaffTitle(title);
+  });
+}
+
 /**
- * Leaves out the columns from a repeated name header on, if they have a title such as "Team" or
- * repeat a detail too. splitTables found no second list of patients there. If the title of the
- * first columns is a relative's, it leaves out those instead.
+ * Leaves out the columns from a repeated name header on, if they repeat a detail too. splitTables
+ * found no second list of patients there. If the title of the first columns is a relative's, it
+ * leaves out those instead.
  */
 function getPatientColumns(columns, groupCells) {
   const headers = columns.map(column => column.header.toLowerCase());
@@ -114,12 +131,11 @@ function getPatientColumns(columns, groupCells) {
   }
   const title = getGroupHeader(nameColumn, groupCells);
   const firstTitle = getGroupHeader(columns[0], groupCells);
-  const hasStaffTitle = isStaffTitle(title) && title !== firstTitle;
   // A parent's columns beside the child's repeat at most the name and the birth date.
   const repeatsDetail = detailColumns.some(
     column => column.headerMatch.field !== 'birthDate',
   );
-  if (!hasStaffTitle && !repeatsDetail) {
+  if (!repeatsDetail) {
     return columns;
   }
   const nameIndex = columns.indexOf(nameColumn);
@@ -131,7 +147,7 @@ function getPatientColumns(columns, groupCells) {
 /** Returns the field of each column that has a known header, by its letter. */
 export function detectColumnFields(columns, groupCells) {
   const matchedColumns = rankColumns(
-    getPatientColumns(columns, groupCells),
+    getPatientColumns(omitStaffColumns(columns, groupCells), groupCells),
     groupCells,
   );
   const headerFields = matchedColumns.map(column =>

@@ -91,9 +91,12 @@ function getTitles(left, right, titleCells) {
 
 // "Kinder" beside "Erwachsene" are two lists, whereas "Kind" begins the columns of one patient.
 function areListTitles(leftTitle, rightTitle) {
+  const isRightDated = /[\d:]/.test(rightTitle);
   return (
     isPatientTitle(rightTitle) ||
-    Boolean(leftTitle && rightTitle && !hasPatientWord(leftTitle))
+    Boolean(
+      leftTitle && rightTitle && !isRightDated && !hasPatientWord(leftTitle),
+    )
   );
 }
 
@@ -156,16 +159,19 @@ export function findSecondListColumn(headerCells, titleCells) {
     key: getHeaderKey(cell),
     followsGap: cell.columnNumber > headerCells[index - 1]?.columnNumber + 1,
   }));
-  const startIndex = headers
-    .flatMap((header, index) =>
-      startsName(headers, index) ? [findStartIndex(headers, index)] : [],
-    )
-    .find(index =>
-      areSeparateLists(
-        headers.slice(0, index),
-        headers.slice(index),
-        titleCells,
-      ),
+  const startIndexes = headers.flatMap((header, index) =>
+    startsName(headers, index) ? [findStartIndex(headers, index)] : [],
+  );
+  const startIndex = startIndexes.find(index => {
+    // The headers of a third list say nothing about the second.
+    const endIndex = startIndexes.find(
+      laterIndex => laterIndex > index && headers[laterIndex].followsGap,
     );
+    return areSeparateLists(
+      headers.slice(0, index),
+      headers.slice(index, endIndex),
+      titleCells,
+    );
+  });
   return headers[startIndex]?.columnNumber;
 }
