@@ -36,9 +36,9 @@ export const parseEpochDay = memoizeByValue(
   calendarDate => Date.parse(calendarDate) / DAY_MS,
 );
 
-function formatEpochDay(epochDay) {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
-}
+const formatEpochDay = memoizeByValue(epochDay =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
 
 export function getCalendarDate(timestamp, timeZone) {
   return formatEpochDay(getEpochDay(timestamp, timeZone));

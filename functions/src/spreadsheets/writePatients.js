@@ -16,7 +16,7 @@ const CONCURRENT_BATCH_COUNT = 5;
 // No object literal starts with a spread, which V8 is several times slower at extending.
 function buildPatientData(
   patient,
-  { admin, importId, calendar, now, detectGroup },
+  { admin, importId, calendar, now, detectGroup, syncFields },
 ) {
   const diagnosis = patient.diagnosis ?? '';
   const fields = buildNewPatientFields(
@@ -32,17 +32,15 @@ function buildPatientData(
     },
     { now, timeZone: calendar.timeZone, memberId: admin.id },
   );
-  Object.assign(fields, { importId }, buildSyncFields(admin.id));
+  Object.assign(fields, { importId }, syncFields);
   return serializeFields(fields, Timestamp);
 }
 
 async function createDocuments(db, entries, importOptions) {
+  const collection = db.collection('patients');
   const batch = db.batch();
   for (const [id, patient] of entries) {
-    batch.create(
-      db.doc(`patients/${id}`),
-      buildPatientData(patient, importOptions),
-    );
+    batch.create(collection.doc(id), buildPatientData(patient, importOptions));
   }
   await batch.commit();
 }
@@ -56,9 +54,10 @@ export async function writePatients(db, patients, importOptions) {
   // The list orders patients with the same addedAt by id, so ascending ids keep the file's order.
   const ids = patients.map(() => randomUUID()).sort();
   const batchQueue = chunk(zip(ids, patients), BATCH_SIZE);
-  // Most diagnoses recur. The cache ends with this call, because it holds health data.
   const options = {
     ...importOptions,
+    syncFields: buildSyncFields(importOptions.admin.id),
+    // Most diagnoses recur. The cache ends with this call, because it holds health data.
     detectGroup: memoize(detectDiagnosisGroup),
   };
   const workers = times(CONCURRENT_BATCH_COUNT, async () => {

@@ -11,6 +11,9 @@ const MAX_DATE_SERIAL = 2958465;
 // An element also ends at the next one or at the end of the input, which keeps matching linear.
 const ROW_PATTERN = /<row\b([^<>]*)>(.*?)(?=<\/row>|<row\b|<\/sheetData>|$)/gs;
 const CELL_PATTERN = /<c\b([^<>]*)>(.*?)(?=<\/c>|<c\b|$)/gs;
+// A shared string or a number below MAX_DATE_SERIAL, as Excel writes it. It needs no change.
+const PLAIN_CELL_PATTERN =
+  /<c r="[A-Z]{1,2}\d+"(?: s="\d+")?(?: t="s")?><v>\d{1,6}(?:\.\d+)?<\/v><\/c>/g;
 const MERGE_PATTERN = /<mergeCell\s+ref=["']([A-Z]+\d+):[A-Z]+(\d+)/g;
 
 // Default attributes are left out, because exceljs spends time on each one.
@@ -42,6 +45,12 @@ function sanitizeCell(address, { s: styleId, t: type = 'n' }, content) {
     { styleId, type: type === 'd' ? 'str' : type },
     `<v>${value}</v>`,
   );
+}
+
+/** Returns the cells of a row that has only plain ones, as most rows do. Otherwise returns null. */
+function matchPlainCells(rowXml) {
+  const cells = rowXml.match(PLAIN_CELL_PATTERN);
+  return sumBy(cells, 'length') === rowXml.length ? cells : null;
 }
 
 // Here and for rows, an element without the attribute `r` follows the previous one.
@@ -102,7 +111,7 @@ export function sanitizeWorksheet(xml) {
   for (const [, tag, content] of xml.matchAll(ROW_PATTERN)) {
     const { r = rowNumber + 1, hidden = '0' } = parseAttributes(tag);
     rowNumber = Number(r);
-    const cells = sanitizeCells(content, rowNumber);
+    const cells = matchPlainCells(content) ?? sanitizeCells(content, rowNumber);
     cellCount += cells.length;
     enforceLimit('too_many_cells', cellCount);
     if (cells.length > 0) {
