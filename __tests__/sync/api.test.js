@@ -54,6 +54,24 @@ test.each([
   },
 );
 
+test('a read that is refused for its ID token refreshes the token', async () => {
+  const { patient, client } = await startWithPatient();
+  const refusal = { error: { code: 401, status: 'UNAUTHENTICATED' } };
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValueOnce(Response.json(refusal, { status: 401 }));
+  registerCleanup(() => fetchSpy.mockRestore());
+
+  await expect(
+    client.api.getDocument('patients', patient.id),
+  ).rejects.toMatchObject({ code: 'server_busy' });
+
+  expect(fetchSpy).toHaveBeenLastCalledWith(
+    expect.stringContaining('/v1/token'),
+    expect.anything(),
+  );
+});
+
 test("a handler's rejection keeps its code", async () => {
   const { client } = await startWithPatient();
 

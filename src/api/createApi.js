@@ -48,7 +48,7 @@ export function createApi({ options, emulator, authPersistence, appName }) {
 
   return {
     ...createAuthApi(auth),
-    ...createReadApi(liteFirestore),
+    ...createReadApi(liteFirestore, auth),
     ...createListenerApi(firestore),
     ...createWriteApi(firestore),
 

@@ -22,11 +22,23 @@ function buildPageToken(snapshot, timestampField) {
  * Reads use Firestore Lite, which always asks the server. The full SDK can answer from an open
  * listener, and it indexes and caches each result, which is much slower.
  */
-export function createReadApi(liteFirestore) {
+export function createReadApi(liteFirestore, auth) {
+  /** Unlike the full SDK, Lite would keep sending an ID token that the server has refused. */
+  async function refreshRefusedToken(error) {
+    if (error.code === 'unauthenticated') {
+      await auth.currentUser?.getIdToken(true);
+    }
+    throw error;
+  }
+
   /** Returns the document, or null if it does not exist. */
   async function getDocument(collectionName, id) {
     return deserializeSnapshot(
-      await sendRequest(() => getDoc(doc(liteFirestore, collectionName, id))),
+      await sendRequest(() =>
+        getDoc(doc(liteFirestore, collectionName, id)).catch(
+          refreshRefusedToken,
+        ),
+      ),
     );
   }
 
@@ -49,7 +61,10 @@ export function createReadApi(liteFirestore) {
       );
     }
     const { docs } = await sendRequest(
-      () => getDocs(buildLiteQuery(liteFirestore, querySpec, ...constraints)),
+      () =>
+        getDocs(buildLiteQuery(liteFirestore, querySpec, ...constraints)).catch(
+          refreshRefusedToken,
+        ),
       timeoutMs,
     );
     return {

@@ -8,7 +8,7 @@ const ERROR_CODES = {
   'already-exists': 'server_busy',
   'failed-precondition': 'server_busy',
   'resource-exhausted': 'server_busy',
-  // The server refused the ID token, and the SDK refreshes it for the next request.
+  // The server refused the ID token, which is refreshed for the next request.
   unauthenticated: 'server_busy',
   cancelled: 'network',
   'deadline-exceeded': 'network',
