@@ -49,45 +49,70 @@ function getListenerStart({ updatedAt, queriedAt }) {
     : updatedAt - CURSOR_OVERLAP_MS;
 }
 
-async function syncCollection(connection, source, queriedAt) {
-  const { api, localData, member, signal, writeSnapshot } = connection;
-  const { locationId, collectionName } = source;
-  const filters = [
+function buildLocationFilters({ member }, { locationId }) {
+  return [
     ['practiceId', '==', member.practiceId],
     ['locationId', '==', locationId],
   ];
-  const readCursor = () => getCursor(localData.store.getState().tables, source);
+}
+
+function readCursor({ localData }, source) {
+  return getCursor(localData.store.getState().tables, source);
+}
+
+async function fetchPage(connection, source, pageToken) {
+  const { collectionName } = source;
   // The locations share a queue: all at once, their requests could all time out on a slow link.
   const enqueueRequest = connection.getPageQueue(collectionName);
+  const page = await enqueueRequest(() =>
+    connection.api.getPage(
+      { collectionName, filters: buildLocationFilters(connection, source) },
+      {
+        timestampField: 'updatedAt',
+        pageSize: PAGE_SIZE,
+        pageToken,
+        timeoutMs: PAGE_TIMEOUT_MS,
+      },
+    ),
+  );
+  return { ...page, isFirst: pageToken === null };
+}
 
-  while (!readCursor().isDownloaded && !signal.aborted) {
-    const { pageToken } = readCursor();
-    const { documents, nextPageToken } = await enqueueRequest(() =>
-      api.getPage(
-        { collectionName, filters },
-        {
-          timestampField: 'updatedAt',
-          pageSize: PAGE_SIZE,
-          pageToken,
-          timeoutMs: PAGE_TIMEOUT_MS,
-        },
-      ),
-    );
-    await writeSnapshot(draft =>
+/** Continues after the last stored page. Requests each page while the previous one is stored. */
+async function downloadCollection(connection, source, queriedAt) {
+  const storePage = ({ documents, nextPageToken, isFirst }) =>
+    connection.writeSnapshot(draft =>
       storeDocuments(draft, source, documents, {
-        ...(pageToken === null && { queriedAt }),
+        ...(isFirst && { queriedAt }),
         pageToken: nextPageToken,
         isDownloaded: !nextPageToken,
       }),
     );
+
+  const { pageToken } = readCursor(connection, source);
+  let page = await fetchPage(connection, source, pageToken);
+  while (page && !connection.signal.aborted) {
+    [page] = await Promise.all([
+      page.nextPageToken && fetchPage(connection, source, page.nextPageToken),
+      storePage(page),
+    ]);
+  }
+}
+
+async function syncCollection(connection, source, queriedAt) {
+  if (!readCursor(connection, source).isDownloaded) {
+    await downloadCollection(connection, source, queriedAt);
   }
 
-  const cursorFilter = ['updatedAt', '>=', getListenerStart(readCursor())];
+  const filters = [
+    ...buildLocationFilters(connection, source),
+    ['updatedAt', '>=', getListenerStart(readCursor(connection, source))],
+  ];
   await startListener(
     connection,
     callbacks =>
-      api.listenToChanges(
-        { collectionName, filters: [...filters, cursorFilter] },
+      connection.api.listenToChanges(
+        { collectionName: source.collectionName, filters },
         callbacks,
       ),
     (draft, documents) =>
