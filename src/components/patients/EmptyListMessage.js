@@ -36,7 +36,8 @@ export function EmptyListMessage({ locationId, filter, onChangeFilter }) {
   }
   return (
     <StatusMessage
-      icon="magnify"
+      // While the user types, the buttons need the space above the keyboard.
+      icon={isSearching ? null : 'magnify'}
       tone="neutral"
       title={t('waitingList.noMatchTitle')}
       message={t('waitingList.noMatchMessage', { tab: t(`states.${tab}`) })}

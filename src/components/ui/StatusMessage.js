@@ -10,7 +10,7 @@ export function StatusMessage({ icon, tone, title, message, children }) {
   return (
     <Card style={styles.card}>
       <Column gap="md" align="center">
-        <IconTile large icon={icon} tone={tone} />
+        {icon && <IconTile large icon={icon} tone={tone} />}
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>
