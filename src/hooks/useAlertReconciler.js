@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { createAlertReconciler } from '../notifications/createAlertReconciler';
 import { selectEventsById } from '../notifications/eventSelectors';
+import { useDeferredSelector } from './useDeferredSelector';
 import { usePushMessages } from './usePushMessages';
 import { useDevice } from './useServices';
 import { useSelector, useSync } from './useSync';
@@ -13,7 +14,7 @@ export function useAlertReconciler() {
   const { store } = notifications;
   const isGranted = useStore(store, state => state.isPermissionGranted);
   const isExactAlarmDenied = useStore(store, state => state.isExactAlarmDenied);
-  const events = useSelector(selectEventsById);
+  const events = useDeferredSelector(selectEventsById);
   const now = useSelector(state => state.now);
   const messages = usePushMessages(isGranted);
   const reconcileAlerts = useMemo(
