@@ -7,7 +7,7 @@ function getStorageKey(memberId) {
   return `retainedRecords.${memberId}`;
 }
 
-/** Keeps the records of `tables`, Maps by table name, until the member's next sign-in. */
+/** Keeps the records of `tables`, maps by table name, until the member's next sign-in. */
 export async function retainRecords(secureStorage, memberId, tables) {
   const entries = Object.entries(tables).flatMap(([tableName, table]) =>
     [...table.values()].map(record => ({ tableName, record })),

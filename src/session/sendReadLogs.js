@@ -5,7 +5,7 @@ import { REQUEST_TIMEOUT_MS } from '../api/errors';
  * It never rejects, because signing out must not depend on the server.
  */
 export async function sendReadLogs(api, readLogs) {
-  const unsentReadLogs = new Map(readLogs);
+  const unsentReadLogs = readLogs.copy();
 
   async function sendReadLog(readLog) {
     await api.callFunction('logRead', readLog, {

@@ -1,4 +1,5 @@
 // Screens see cached documents with the queued mutations applied on top.
+import { createIncrementalGroupBy } from '@nextword/domain/incrementalGroupBy';
 import { createSelector } from 'reselect';
 import { applyMutations } from '../sync/mutations';
 import { KEEP_EQUAL_LIST } from './keepEqualList';
@@ -36,28 +37,26 @@ export function selectDocument(state, collectionName, id) {
   return DOCUMENT_MAP_SELECTORS[collectionName](state).get(id);
 }
 
-const NO_DOCUMENTS = [];
+export const NO_DOCUMENTS = [];
 
-function groupByPatientId(documents) {
-  const groups = new Map();
-  documents.forEach(document => {
-    const group = groups.get(document.patientId);
-    if (group) {
-      group.push(document);
-    } else {
-      groups.set(document.patientId, [document]);
-    }
-  });
-  return groups;
+function createGroupSelector(selectDocumentsById, fieldName) {
+  const groupDocuments = createIncrementalGroupBy(fieldName);
+  return createSelector([selectDocumentsById], documentsById =>
+    groupDocuments([...documentsById.values()]),
+  );
 }
 
-export const selectPrescriptionsByPatientId = createSelector(
-  [selectPrescriptionsById],
-  groupByPatientId,
+export const selectPatientsByLocationId = createGroupSelector(
+  selectPatientsById,
+  'locationId',
 );
-export const selectContactsByPatientId = createSelector(
-  [selectContactsById],
-  groupByPatientId,
+export const selectPrescriptionsByPatientId = createGroupSelector(
+  selectPrescriptionsById,
+  'patientId',
+);
+export const selectContactsByPatientId = createGroupSelector(
+  selectContactsById,
+  'patientId',
 );
 
 export function selectPatientPrescriptions(state, patientId) {

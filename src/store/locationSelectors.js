@@ -6,13 +6,6 @@ import { selectMember, selectPreference } from './practiceSelectors';
 /** Accepted by every selector that takes a locationId. */
 export const ALL_LOCATIONS = 'all';
 
-export function filterByLocation(documentsById, locationId) {
-  const documents = [...documentsById.values()];
-  return locationId === ALL_LOCATIONS
-    ? documents
-    : documents.filter(document => document.locationId === locationId);
-}
-
 export const selectLocationsById = state => state.tables.locations;
 
 /** Returns the member's locations that are not archived. */

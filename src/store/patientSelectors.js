@@ -9,18 +9,25 @@ import {
 } from '@nextword/domain/waitingList';
 import { createSelector } from 'reselect';
 import {
+  NO_DOCUMENTS,
   selectPatientContacts,
   selectPatientPrescriptions,
   selectPatientsById,
+  selectPatientsByLocationId,
 } from './documentSelectors';
-import { filterByLocation } from './locationSelectors';
+import { ALL_LOCATIONS } from './locationSelectors';
 import { selectCalendar } from './practiceSelectors';
 
-/** (state, locationId): the location's patients in every state. */
-export const selectLocationPatients = createSelector(
-  [selectPatientsById, (state, locationId) => locationId],
-  filterByLocation,
-);
+const selectAllPatients = createSelector([selectPatientsById], patientsById => [
+  ...patientsById.values(),
+]);
+
+/** Returns the location's patients in every state. */
+export function selectLocationPatients(state, locationId) {
+  return locationId === ALL_LOCATIONS
+    ? selectAllPatients(state)
+    : (selectPatientsByLocationId(state).get(locationId) ?? NO_DOCUMENTS);
+}
 
 /** (state, locationId, sortOrder): each location has its own sort, which keeps its last result. */
 const selectPatientSort = createSelector(

@@ -1,6 +1,7 @@
 import { getSearchText } from '@nextword/domain/search';
 import { getSortKeyGetters, SORT_ORDERS } from '@nextword/domain/waitingList';
 import chunk from 'lodash/chunk';
+import { ALL_LOCATIONS } from './locationSelectors';
 import {
   selectLocationPatients,
   selectSortedLocationPatients,
@@ -9,16 +10,10 @@ import { selectCalendar } from './practiceSelectors';
 
 const PATIENTS_PER_TASK = 100;
 
-function createKeyTasks(state, locationId) {
-  const keyGetters = [
-    getSearchText,
-    ...Object.values(getSortKeyGetters(selectCalendar(state))),
-  ];
-  return chunk(
-    selectLocationPatients(state, locationId),
-    PATIENTS_PER_TASK,
-  ).map(
-    patients => () => keyGetters.forEach(getKey => patients.forEach(getKey)),
+function createKeyTasks(patients, keyGetters) {
+  return chunk(patients, PATIENTS_PER_TASK).map(
+    taskPatients => () =>
+      keyGetters.forEach(getKey => taskPatients.forEach(getKey)),
   );
 }
 
@@ -31,8 +26,16 @@ function createSortTasks(store, locationId) {
 
 /** Caches the search texts and each sort order in short tasks, so that no keystroke or tap has to. */
 export async function prepareList(store, locationId, signal) {
+  const state = store.getState();
   const tasks = [
-    ...createKeyTasks(store.getState(), locationId),
+    // A search without a result also looks at the other locations.
+    ...createKeyTasks(selectLocationPatients(state, ALL_LOCATIONS), [
+      getSearchText,
+    ]),
+    ...createKeyTasks(
+      selectLocationPatients(state, locationId),
+      Object.values(getSortKeyGetters(selectCalendar(state))),
+    ),
     ...createSortTasks(store, locationId),
   ];
   for (const runTask of tasks) {

@@ -4,7 +4,7 @@ import { sortByName } from '@nextword/domain/text';
 import { sortPatients } from '@nextword/domain/waitingList';
 import { createSelector } from 'reselect';
 import { selectTherapistsById } from './documentSelectors';
-import { ALL_LOCATIONS, filterByLocation } from './locationSelectors';
+import { ALL_LOCATIONS } from './locationSelectors';
 import { selectLocationPatients } from './patientSelectors';
 import { selectCalendar } from './practiceSelectors';
 
@@ -12,7 +12,11 @@ import { selectCalendar } from './practiceSelectors';
 export const selectLocationTherapists = createSelector(
   [selectTherapistsById, (state, locationId) => locationId],
   (therapistsById, locationId) =>
-    sortByName(filterByLocation(therapistsById, locationId)),
+    sortByName(
+      [...therapistsById.values()].filter(therapist =>
+        [ALL_LOCATIONS, therapist.locationId].includes(locationId),
+      ),
+    ),
 );
 
 /** (state, locationId) */

@@ -54,7 +54,7 @@ export function applyMutations(documents, mutations) {
   if (mutations.length === 0) {
     return documents;
   }
-  const result = new Map(documents);
+  const result = documents.copy();
   for (const mutation of mutations) {
     const document = result.get(mutation.documentId);
     if (document || mutation.type === 'create') {

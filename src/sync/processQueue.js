@@ -16,7 +16,8 @@ function waitForItem(store, signal, findItem) {
 }
 
 export function getFirstRecord(table) {
-  return table.values().next().value;
+  const [firstRecord] = table.values();
+  return firstRecord;
 }
 
 /** Processes each result of `findItem(tables)`, one at a time, until the connection ends. */

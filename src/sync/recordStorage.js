@@ -1,4 +1,6 @@
 // The phone stores every record as JSON under a table name and an id. Queries run in memory.
+import { CopyableMap } from '@nextword/domain/CopyableMap';
+
 const TABLE_NAMES = [
   // Copies of server documents
   'practices',
@@ -23,10 +25,10 @@ const UPSERT_SQL = `INSERT INTO records (table_name, id, json) VALUES (?, ?, ?)
   ON CONFLICT (table_name, id) DO UPDATE SET json = excluded.json`;
 const DELETE_SQL = 'DELETE FROM records WHERE table_name = ? AND id = ?';
 
-/** Returns one Map from id to record per table, each in insertion order. */
+/** Returns one map from id to record per table, each in insertion order. */
 export async function loadTables(database) {
   const tables = Object.fromEntries(
-    TABLE_NAMES.map(tableName => [tableName, new Map()]),
+    TABLE_NAMES.map(tableName => [tableName, new CopyableMap()]),
   );
   for (const row of await database.query(
     'SELECT table_name, json FROM records ORDER BY sequence',
@@ -37,14 +39,14 @@ export async function loadTables(database) {
   return tables;
 }
 
-/** Collects changes to `tables`, both as new Maps and as the SQL statements that store them. */
+/** Collects changes to `tables`, both as new maps and as the SQL statements that store them. */
 export function createDraft(tables) {
   const draftTables = { ...tables };
   const statements = [];
 
   function getWritableTable(tableName) {
     if (draftTables[tableName] === tables[tableName]) {
-      draftTables[tableName] = new Map(tables[tableName]);
+      draftTables[tableName] = tables[tableName].copy();
     }
     return draftTables[tableName];
   }

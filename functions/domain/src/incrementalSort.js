@@ -1,7 +1,5 @@
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
-
-// With more changes than this, sorting again is faster than moving each item.
-const MAX_CHANGE_COUNT = 200;
+import { findListChanges, MAX_CHANGE_COUNT } from './listChanges.js';
 
 /** Sorts the keys themselves, because a comparator function is slow without a JIT compiler. */
 function sortByKey(items, getKey) {
@@ -20,25 +18,24 @@ export function createIncrementalSort(getKey) {
   let previousItems = [];
   let sortedItems = [];
 
-  function applyChanges(removedItems, addedItems) {
+  function applyChanges(changes) {
     const result = [...sortedItems];
     const findIndex = item => sortedIndexBy(result, item, getKey);
+    const removedItems = changes.flatMap(
+      ({ previousItem }) => previousItem ?? [],
+    );
+    const addedItems = changes.flatMap(({ item }) => item ?? []);
     removedItems.forEach(item => result.splice(findIndex(item), 1));
     addedItems.forEach(item => result.splice(findIndex(item), 0, item));
     return result;
   }
 
   return function sortItems(items) {
-    const removedItems = previousItems.filter(
-      (item, index) => item !== items[index],
-    );
-    const addedItems = items.filter(
-      (item, index) => item !== previousItems[index],
-    );
+    const changes = findListChanges(previousItems, items);
     sortedItems =
-      removedItems.length + addedItems.length > MAX_CHANGE_COUNT
-        ? sortByKey(items, getKey)
-        : applyChanges(removedItems, addedItems);
+      changes.length <= MAX_CHANGE_COUNT
+        ? applyChanges(changes)
+        : sortByKey(items, getKey);
     previousItems = items;
     return sortedItems;
   };

@@ -1,23 +1,39 @@
 import { calculateUtilisation, sumWeeklySlots } from './capacity.js';
-import { filterPatientsByTab } from './waitingList.js';
+
+function countPatients(patients) {
+  const stateCounts = {
+    waiting: 0,
+    place_found: 0,
+    in_treatment: 0,
+    archived: 0,
+  };
+  const treatingTherapistIds = new Set();
+  let urgentCount = 0;
+  for (const { state, priority, therapistId } of patients) {
+    stateCounts[state] += 1;
+    if (state === 'waiting' && priority === 'urgent') {
+      urgentCount += 1;
+    } else if (state === 'in_treatment') {
+      treatingTherapistIds.add(therapistId);
+    }
+  }
+  return {
+    patientCount: patients.length,
+    waitingCount: stateCounts.waiting,
+    urgentCount,
+    placeFoundCount: stateCounts.place_found,
+    inTreatmentCount: stateCounts.in_treatment,
+    treatingTherapistCount: treatingTherapistIds.size,
+  };
+}
 
 /** Returns the dashboard's figures for the patients and therapists of one or all locations. */
 export function calculateKeyFigures(patients, therapists) {
-  const waitingPatients = filterPatientsByTab(patients, 'waiting');
-  const patientsInTreatment = filterPatientsByTab(patients, 'in_treatment');
+  const counts = countPatients(patients);
   const weeklySlots = sumWeeklySlots(therapists);
   return {
-    patientCount: patients.length,
-    waitingCount: waitingPatients.length,
-    urgentCount: waitingPatients.filter(
-      patient => patient.priority === 'urgent',
-    ).length,
-    placeFoundCount: filterPatientsByTab(patients, 'place_found').length,
-    inTreatmentCount: patientsInTreatment.length,
-    treatingTherapistCount: new Set(
-      patientsInTreatment.map(patient => patient.therapistId),
-    ).size,
+    ...counts,
     weeklySlots,
-    utilisation: calculateUtilisation(patientsInTreatment.length, weeklySlots),
+    utilisation: calculateUtilisation(counts.inTreatmentCount, weeklySlots),
   };
 }

@@ -38,15 +38,21 @@ function findWorstPrescription(patient, prescriptions) {
     : prescriptions.reduce(chooseWorsePrescription, null);
 }
 
-/** Returns a cached `getStatus(patient)`: the status of their worst open prescription, or null. */
-export function createStatusGetter(prescriptionsByPatientId, calendar) {
-  return memoizeByObject(patient => {
-    const worst = findWorstPrescription(
-      patient,
-      prescriptionsByPatientId.get(patient.id) ?? [],
-    );
+const getWorstStatusGetter = memoizeByObject(calendar =>
+  memoizeByObject(prescriptions => {
+    const worst = prescriptions.reduce(chooseWorsePrescription, null);
     return worst && getPrescriptionStatus(worst, calendar);
-  });
+  }),
+);
+
+/** Returns `getStatus(patient)`: the status of their worst open prescription, or null. */
+export function createStatusGetter(prescriptionsByPatientId, calendar) {
+  const getWorstStatus = getWorstStatusGetter(calendar);
+  return patient => {
+    const prescriptions =
+      !isArchived(patient) && prescriptionsByPatientId.get(patient.id);
+    return prescriptions ? getWorstStatus(prescriptions) : null;
+  };
 }
 
 /** Returns `{ status, remainingDays }` of the patient's worst open prescription, or null. */

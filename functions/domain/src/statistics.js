@@ -4,7 +4,7 @@ import { ARCHIVE_REASONS, PRIORITIES } from './constants.js';
 import { listMonths } from './dateRanges.js';
 import { addDays, getStartOfDay } from './dates.js';
 import { calculateDistribution } from './distribution.js';
-import { calculateWaitingDays, filterPatientsByTab } from './waitingList.js';
+import { filterPatientsByTab, getWaitingDaysGetter } from './waitingList.js';
 
 function countPerMonth(patients, fieldName, monthStartTimestamps) {
   const counts = monthStartTimestamps.map(() => 0);
@@ -18,9 +18,7 @@ function calculateAverageWaitingDays(patients, calendar) {
   if (patients.length === 0) {
     return null;
   }
-  return Math.round(
-    meanBy(patients, patient => calculateWaitingDays(patient, calendar)),
-  );
+  return Math.round(meanBy(patients, getWaitingDaysGetter(calendar)));
 }
 
 /**

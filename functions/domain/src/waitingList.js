@@ -18,11 +18,16 @@ export function calculateWaitingDays(patient, { today, timeZone }) {
   return Math.max(0, endDay - getEpochDay(patient.addedAt, timeZone));
 }
 
+/** Returns a cached `getWaitingDays(patient)`, for work on every patient. */
+export const getWaitingDaysGetter = memoizeByObject(calendar =>
+  memoizeByObject(patient => calculateWaitingDays(patient, calendar)),
+);
+
 /** @param {string} tab One of LIST_TABS, or 'archived'. */
 export function filterPatientsByTab(patients, tab) {
-  return patients.filter(patient =>
-    tab === 'all' ? !isArchived(patient) : patient.state === tab,
-  );
+  return tab === 'all'
+    ? patients.filter(patient => !isArchived(patient))
+    : patients.filter(patient => patient.state === tab);
 }
 
 // Added to a positive or negative number, these give a fixed digit count, so that it sorts as text.
@@ -33,10 +38,10 @@ const TIMESTAMP_OFFSET = 5e14;
 const SORT_VALUE_GETTERS = {
   priority: (patient, calendar) => [
     PRIORITIES.indexOf(patient.priority),
-    DAY_COUNT_OFFSET - calculateWaitingDays(patient, calendar),
+    DAY_COUNT_OFFSET - getWaitingDaysGetter(calendar)(patient),
   ],
   longest_wait: (patient, calendar) => [
-    DAY_COUNT_OFFSET - calculateWaitingDays(patient, calendar),
+    DAY_COUNT_OFFSET - getWaitingDaysGetter(calendar)(patient),
   ],
   newest: () => [],
   name: patient => [foldText(patient.lastName), foldText(patient.firstName)],
