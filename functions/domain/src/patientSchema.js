@@ -46,7 +46,7 @@ export function createPatientSchema(
   });
 }
 
-function getAddedAt(addedDate, { now, timeZone }) {
+export function getAddedAt(addedDate, { now, timeZone }) {
   return addedDate === getCalendarDate(now, timeZone)
     ? now
     : getNoonTimestamp(addedDate, timeZone);
@@ -57,7 +57,6 @@ export function buildNewPatientFields(
   { addedDate, ...values },
   { now, timeZone, memberId },
 ) {
-  // The spreads come last, because V8 is several times slower at extending a leading spread.
   return {
     addedAt: getAddedAt(addedDate, { now, timeZone }),
     consentAt: now,

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { buildNewPatientFields } from '@nextword/domain/patientSchema';
+import {
+  buildNewPatientFields,
+  getAddedAt,
+} from '@nextword/domain/patientSchema';
 import { serializeFields } from '@nextword/domain/timestampFields';
 import { Timestamp } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk.js';
@@ -13,34 +16,43 @@ import { detectDiagnosisGroup } from './detectDiagnosisGroup.js';
 const BATCH_SIZE = 100;
 const CONCURRENT_BATCH_COUNT = 5;
 
-// No object literal starts with a spread, which V8 is several times slower at extending.
-function buildPatientData(
-  patient,
-  { admin, importId, calendar, now, detectGroup, syncFields },
-) {
-  const diagnosis = patient.diagnosis ?? '';
-  const fields = buildNewPatientFields(
+/** Returns `buildData(patient)`. The fields that all patients share are built only once. */
+function createDataBuilder({ admin, importId, calendar, now }) {
+  const { today, timeZone } = calendar;
+  const newPatientFields = buildNewPatientFields(
     {
       practiceId: admin.practiceId,
-      diagnosisGroup: detectGroup(diagnosis),
       preferredSlots: [],
       consent: true,
-      ...patient,
-      diagnosis,
-      addedDate: patient.addedDate ?? calendar.today,
-      notes: patient.notes ?? '',
+      addedDate: today,
     },
-    { now, timeZone: calendar.timeZone, memberId: admin.id },
+    { now, timeZone, memberId: admin.id },
   );
-  Object.assign(fields, { importId }, syncFields);
-  return serializeFields(fields, Timestamp);
+  const sharedData = serializeFields(
+    { ...newPatientFields, ...buildSyncFields(admin.id), importId },
+    Timestamp,
+  );
+  // Most diagnoses recur. The cache ends with this import, because it holds health data.
+  const detectGroup = memoize(detectDiagnosisGroup);
+
+  return ({ addedDate, diagnosis, notes, ...fields }) => ({
+    diagnosis: diagnosis ?? '',
+    diagnosisGroup: detectGroup(diagnosis ?? ''),
+    notes: notes ?? '',
+    // The spreads come later, because V8 is several times slower at extending a leading spread.
+    ...fields,
+    ...sharedData,
+    addedAt: Timestamp.fromMillis(
+      getAddedAt(addedDate ?? today, { now, timeZone }),
+    ),
+  });
 }
 
-async function createDocuments(db, entries, importOptions) {
+async function createDocuments(db, entries, buildData) {
   const collection = db.collection('patients');
   const batch = db.batch();
   for (const [id, patient] of entries) {
-    batch.create(collection.doc(id), buildPatientData(patient, importOptions));
+    batch.create(collection.doc(id), buildData(patient));
   }
   await batch.commit();
 }
@@ -54,15 +66,10 @@ export async function writePatients(db, patients, importOptions) {
   // The list orders patients with the same addedAt by id, so ascending ids keep the file's order.
   const ids = patients.map(() => randomUUID()).sort();
   const batchQueue = chunk(zip(ids, patients), BATCH_SIZE);
-  const options = {
-    ...importOptions,
-    syncFields: buildSyncFields(importOptions.admin.id),
-    // Most diagnoses recur. The cache ends with this call, because it holds health data.
-    detectGroup: memoize(detectDiagnosisGroup),
-  };
+  const buildData = createDataBuilder(importOptions);
   const workers = times(CONCURRENT_BATCH_COUNT, async () => {
     while (batchQueue.length > 0) {
-      await createDocuments(db, batchQueue.shift(), options);
+      await createDocuments(db, batchQueue.shift(), buildData);
     }
   });
   // A failure must not release the import lock while other commits are pending.

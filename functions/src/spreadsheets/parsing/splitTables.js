@@ -94,14 +94,15 @@ function splitIntoSections(table, headerTexts) {
   for (const row of table.rows) {
     const { cells } = row;
     const section = sections.at(-1);
-    if (hasRepeatedHeader(cells, headerTexts)) {
+    const hasHeader = hasRepeatedHeader(cells, headerTexts);
+    if (hasHeader) {
       section.splitColumnNumber ??= findLowerListColumn(
         section,
         cells,
         headerTexts,
       );
     }
-    if (startsSection(section, cells, headerTexts)) {
+    if (hasHeader && startsSection(section, cells, headerTexts)) {
       const titleCells = findTitleCells(section, cells);
       sections.push(createSection({ titleCells, headerCells: cells }));
     } else {
