@@ -38,6 +38,7 @@ function findWorstPrescription(patient, prescriptions) {
     : prescriptions.reduce(chooseWorsePrescription, null);
 }
 
+// This cache outlasts an edit of a prescription, which replaces only its patient's list.
 const getWorstStatusGetter = memoizeByObject(calendar =>
   memoizeByObject(prescriptions => {
     const worst = prescriptions.reduce(chooseWorsePrescription, null);
@@ -45,14 +46,14 @@ const getWorstStatusGetter = memoizeByObject(calendar =>
   }),
 );
 
-/** Returns `getStatus(patient)`: the status of their worst open prescription, or null. */
+/** Returns a cached `getStatus(patient)`: the status of their worst open prescription, or null. */
 export function createStatusGetter(prescriptionsByPatientId, calendar) {
   const getWorstStatus = getWorstStatusGetter(calendar);
-  return patient => {
+  return memoizeByObject(patient => {
     const prescriptions =
       !isArchived(patient) && prescriptionsByPatientId.get(patient.id);
     return prescriptions ? getWorstStatus(prescriptions) : null;
-  };
+  });
 }
 
 /** Returns `{ status, remainingDays }` of the patient's worst open prescription, or null. */
