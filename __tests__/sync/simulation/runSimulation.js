@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import isEqual from 'lodash/isEqual';
 import { createRandom } from '../../../dev/seed/createRandom';
+import { db } from '../../../dev/services/adminSdk';
 import {
   selectIsOffline,
   selectUnsentCount,
 } from '../../../src/store/syncSelectors';
+import { LOCATION_COLLECTIONS } from '../../../src/sync/cache';
 import { seedPractice } from '../../support/seedPractice';
 import { waitUntil } from '../../support/waitUntil';
 import { createLedger } from './createLedger';
@@ -14,6 +16,8 @@ import { startActor } from './startActor';
 
 // Pauses let a fault hit any step of a request that is in flight.
 const MAX_PAUSE_MS = 20;
+
+const RESEND_INTERVAL_MS = 1000;
 
 // Without a limit, a slow machine would send everything after the last fault.
 const MAX_ONLINE_QUEUE_LENGTH = 2;
@@ -77,6 +81,22 @@ function drainQueue(actor) {
   });
 }
 
+/**
+ * The emulator can omit a commit from a listener that opens at that moment. Any later commit to the
+ * collection makes it send the result again, and this one changes no document.
+ */
+function resendListenerResults() {
+  const batch = db.batch();
+  for (const collectionName of [
+    ...LOCATION_COLLECTIONS,
+    'locations',
+    'members',
+  ]) {
+    batch.delete(db.doc(`${collectionName}/nonexistent`));
+  }
+  return batch.commit();
+}
+
 /** Runs `operationCount` random operations, then reconnects every phone and lets it catch up. */
 export async function runSimulation({ seed, operationCount }) {
   const simulation = await startSimulation(seed);
@@ -88,7 +108,14 @@ export async function runSimulation({ seed, operationCount }) {
   await Promise.allSettled([
     waitUntil(async () => {
       const { caches, serverViews } = await readViews(simulation);
-      return isEqual(caches, serverViews);
+      const hasConverged = isEqual(caches, serverViews);
+      if (!hasConverged) {
+        await Promise.allSettled([
+          resendListenerResults(),
+          sleep(RESEND_INTERVAL_MS),
+        ]);
+      }
+      return hasConverged;
     }),
   ]);
   return simulation;
