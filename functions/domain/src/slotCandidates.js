@@ -15,11 +15,14 @@ export function matchesSpecialty(patient, therapist) {
   return therapist.specialties.includes(patient.diagnosisGroup);
 }
 
-function isOutsideSpecialties(patient, therapist) {
-  return (
-    patient.diagnosisGroup !== null &&
-    therapist.specialties.length > 0 &&
-    !matchesSpecialty(patient, therapist)
+/** A therapist with no specialties takes everyone, and a patient with no group fits anyone. */
+function filterBySpecialties(patients, { specialties }) {
+  if (specialties.length === 0) {
+    return patients;
+  }
+  const diagnosisGroups = new Set([null, ...specialties]);
+  return patients.filter(patient =>
+    diagnosisGroups.has(patient.diagnosisGroup),
   );
 }
 
@@ -32,9 +35,8 @@ export function findSlotCandidates(
   queue,
   { therapist, slot, specialtiesOnly },
 ) {
-  return queue.filter(
-    patient =>
-      canAttendSlot(patient, slot) &&
-      !(specialtiesOnly && isOutsideSpecialties(patient, therapist)),
-  );
+  const patients = specialtiesOnly
+    ? filterBySpecialties(queue, therapist)
+    : queue;
+  return patients.filter(patient => canAttendSlot(patient, slot));
 }
