@@ -27,10 +27,15 @@ const selectOpenReminders = createSelector(
   listOpenReminders,
 );
 
+const selectOwnContactsWithOpenReminder = createSelector(
+  [selectContactsWithOpenReminder, selectMemberId],
+  (contacts, memberId) =>
+    contacts.filter(contact => contact.memberId === memberId),
+);
+
 export const selectOwnReminders = createSelector(
-  [selectOpenReminders, selectMemberId],
-  (reminders, memberId) =>
-    reminders.filter(({ contact }) => contact.memberId === memberId),
+  [selectOwnContactsWithOpenReminder, selectPatientsById],
+  listOpenReminders,
 );
 
 export const selectOwnDueReminders = createSelector(
