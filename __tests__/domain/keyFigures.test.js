@@ -1,4 +1,8 @@
 import { calculateKeyFigures } from '@nextword/domain/keyFigures';
+import {
+  countPatients,
+  createPatientCounter,
+} from '@nextword/domain/patientCounts';
 import { buildPatient, buildTherapist } from '../../dev/seed/documentBuilders';
 
 test('each state is counted', () => {
@@ -10,7 +14,7 @@ test('each state is counted', () => {
     buildPatient({ state: 'archived' }),
   ];
 
-  expect(calculateKeyFigures(patients, [])).toMatchObject({
+  expect(calculateKeyFigures(countPatients(patients), [])).toMatchObject({
     waitingCount: 2,
     urgentCount: 1,
     placeFoundCount: 1,
@@ -28,12 +32,30 @@ test('utilisation is rounded and ignores inactive therapists', () => {
     buildTherapist({ weeklySlots: 20, active: false }),
   ];
 
-  expect(calculateKeyFigures(patients, therapists).utilisation).toBe(67);
+  expect(
+    calculateKeyFigures(countPatients(patients), therapists).utilisation,
+  ).toBe(67);
 });
 
 test('utilisation is null without weekly slots', () => {
-  expect(
-    calculateKeyFigures([buildPatient({ state: 'in_treatment' })], [])
-      .utilisation,
-  ).toBeNull();
+  const counts = countPatients([buildPatient({ state: 'in_treatment' })]);
+
+  expect(calculateKeyFigures(counts, []).utilisation).toBeNull();
+});
+
+test('a therapist whose last patient is archived no longer counts as treating', () => {
+  const countChangedPatients = createPatientCounter();
+  const patient = buildPatient({ state: 'in_treatment', therapistId: 'lena' });
+  const otherPatient = buildPatient({
+    state: 'in_treatment',
+    therapistId: 'tim',
+  });
+  countChangedPatients([patient, otherPatient]);
+
+  const counts = countChangedPatients([
+    { ...patient, state: 'archived' },
+    otherPatient,
+  ]);
+
+  expect(calculateKeyFigures(counts, []).treatingTherapistCount).toBe(1);
 });

@@ -1,5 +1,5 @@
 import {
-  countPatientsByPrescriptionStatus,
+  createStatusCounter,
   createStatusGetter,
   filterSuggestions,
   getPrescriptionStatus,
@@ -92,12 +92,15 @@ test('each patient is counted once, under their worst status', () => {
     ['b', [EXPIRING, EXPIRED]],
   ]);
 
-  expect(
-    countPatientsByPrescriptionStatus(
-      patients,
-      createStatusGetter(prescriptionsByPatientId, CALENDAR),
-    ),
-  ).toEqual({ valid: 0, expiring: 1, expired: 1 });
+  const countByStatus = createStatusCounter(
+    createStatusGetter(prescriptionsByPatientId, CALENDAR),
+  );
+
+  expect(countByStatus(patients)).toEqual({
+    valid: 0,
+    expiring: 1,
+    expired: 1,
+  });
 });
 
 test('sortPrescriptions lists open prescriptions by validUntil, before closed ones', () => {

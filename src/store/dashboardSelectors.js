@@ -1,10 +1,10 @@
 import { calculateKeyFigures } from '@nextword/domain/keyFigures';
 import { createSelector } from 'reselect';
-import { selectLocationPatients } from './patientSelectors';
+import { selectPatientCounts } from './patientSelectors';
 import { selectLocationTherapists } from './therapistSelectors';
 
 /** (state, locationId) */
 export const selectKeyFigures = createSelector(
-  [selectLocationPatients, selectLocationTherapists],
+  [selectPatientCounts, selectLocationTherapists],
   calculateKeyFigures,
 );

@@ -1,3 +1,5 @@
+import { memoizeByValue } from '@nextword/domain/memoize';
+import { createPatientCounter } from '@nextword/domain/patientCounts';
 import {
   isPrescriptionNeeded,
   summarizePrescriptions,
@@ -28,6 +30,15 @@ export function selectLocationPatients(state, locationId) {
     ? selectAllPatients(state)
     : (selectPatientsByLocationId(state).get(locationId) ?? NO_DOCUMENTS);
 }
+
+/** (locationId): each location has its own counter, which keeps its last result. */
+const getPatientCounter = memoizeByValue(createPatientCounter);
+
+/** (state, locationId) */
+export const selectPatientCounts = createSelector(
+  [selectLocationPatients, (state, locationId) => locationId],
+  (patients, locationId) => getPatientCounter(locationId)(patients),
+);
 
 /** (state, locationId, sortOrder): each location has its own sort, which keeps its last result. */
 const selectPatientSort = createSelector(

@@ -1,5 +1,5 @@
 import {
-  countPatientsByPrescriptionStatus,
+  createStatusCounter,
   createStatusGetter,
   isPrescriptionOpen,
   listUsedValues,
@@ -31,10 +31,19 @@ export const selectPrescriptionStatusGetter = createSelector(
   createStatusGetter,
 );
 
+/** (state, locationId): each location has its own counter, which keeps its last result. */
+const selectStatusCounter = createSelector(
+  [
+    state => selectPrescriptionStatusGetter(state),
+    (state, locationId) => locationId,
+  ],
+  createStatusCounter,
+);
+
 /** (state, locationId): the number of patients per worst status. */
 export const selectPrescriptionStatusCounts = createSelector(
-  [selectLocationPatients, selectPrescriptionStatusGetter],
-  countPatientsByPrescriptionStatus,
+  [selectLocationPatients, selectStatusCounter],
+  (patients, countByStatus) => countByStatus(patients),
 );
 
 /** (state, fieldName) */

@@ -5,7 +5,10 @@ import { sortPatients } from '@nextword/domain/waitingList';
 import { createSelector } from 'reselect';
 import { selectTherapistsById } from './documentSelectors';
 import { ALL_LOCATIONS } from './locationSelectors';
-import { selectLocationPatients } from './patientSelectors';
+import {
+  selectLocationPatients,
+  selectPatientCounts,
+} from './patientSelectors';
 import { selectCalendar } from './practiceSelectors';
 
 /** (state, locationId): the location's therapists by name, inactive ones included. */
@@ -21,7 +24,7 @@ export const selectLocationTherapists = createSelector(
 
 /** (state, locationId) */
 export const selectTherapistCapacities = createSelector(
-  [selectLocationTherapists, selectLocationPatients],
+  [selectLocationTherapists, selectPatientCounts],
   calculateTherapistCapacities,
 );
 

@@ -1,39 +1,29 @@
 import sumBy from 'lodash/sumBy.js';
 import { PRIORITIES } from './constants.js';
 import { calculateDistribution } from './distribution.js';
-import { isAssigned } from './patientStates.js';
+import { countPatients } from './patientCounts.js';
 import { filterPatientsByTab } from './waitingList.js';
 
 /**
  * Returns `{ therapist, placeFoundCount, inTreatmentCount, assignedCount, freeSlots }` for each
  * therapist, in the given order. `freeSlots` is negative for an overbooked therapist.
+ *
+ * @param {object} patientCounts A result of createPatientCounter.
  */
-export function calculateTherapistCapacities(therapists, patients) {
-  const capacities = new Map(
-    therapists.map(therapist => [
-      therapist.id,
-      {
-        therapist,
-        placeFoundCount: 0,
-        inTreatmentCount: 0,
-        assignedCount: 0,
-        freeSlots: therapist.weeklySlots,
-      },
-    ]),
-  );
-  for (const patient of patients) {
-    const capacity = capacities.get(patient.therapistId);
-    if (capacity && isAssigned(patient)) {
-      capacity[
-        patient.state === 'in_treatment'
-          ? 'inTreatmentCount'
-          : 'placeFoundCount'
-      ] += 1;
-      capacity.assignedCount += 1;
-      capacity.freeSlots -= 1;
-    }
-  }
-  return [...capacities.values()];
+export function calculateTherapistCapacities(therapists, patientCounts) {
+  const { placeFoundByTherapistId, inTreatmentByTherapistId } = patientCounts;
+  return therapists.map(therapist => {
+    const placeFoundCount = placeFoundByTherapistId.get(therapist.id) ?? 0;
+    const inTreatmentCount = inTreatmentByTherapistId.get(therapist.id) ?? 0;
+    const assignedCount = placeFoundCount + inTreatmentCount;
+    return {
+      therapist,
+      placeFoundCount,
+      inTreatmentCount,
+      assignedCount,
+      freeSlots: therapist.weeklySlots - assignedCount,
+    };
+  });
 }
 
 /** Sums the free slots of active therapists. An overbooked therapist counts as 0. */
@@ -61,7 +51,10 @@ export function calculateUtilisation(inTreatmentCount, weeklySlots) {
  * therapist stays in `capacities` for as long as patients are assigned.
  */
 export function calculateCapacityPlan(therapists, patients) {
-  const capacities = calculateTherapistCapacities(therapists, patients).filter(
+  const capacities = calculateTherapistCapacities(
+    therapists,
+    countPatients(patients),
+  ).filter(
     ({ therapist, assignedCount }) => therapist.active || assignedCount > 0,
   );
   const waitingPatients = filterPatientsByTab(patients, 'waiting');

@@ -1,5 +1,5 @@
 import { CopyableMap } from './CopyableMap.js';
-import { findListChanges, MAX_CHANGE_COUNT } from './listChanges.js';
+import { findListChanges } from './listChanges.js';
 
 function groupByField(items, fieldName) {
   const groups = new CopyableMap();
@@ -41,10 +41,9 @@ export function createIncrementalGroupBy(fieldName) {
 
   return function groupItems(items) {
     const changes = findListChanges(previousItems, items);
-    groups =
-      changes.length <= MAX_CHANGE_COUNT && changes.every(isEditOrAppend)
-        ? applyChanges(changes)
-        : groupByField(items, fieldName);
+    groups = changes?.every(isEditOrAppend)
+      ? applyChanges(changes)
+      : groupByField(items, fieldName);
     previousItems = items;
     return groups;
   };

@@ -1,5 +1,5 @@
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
-import { findListChanges, MAX_CHANGE_COUNT } from './listChanges.js';
+import { findListChanges } from './listChanges.js';
 
 /** Sorts the keys themselves, because a comparator function is slow without a JIT compiler. */
 function sortByKey(items, getKey) {
@@ -32,10 +32,7 @@ export function createIncrementalSort(getKey) {
 
   return function sortItems(items) {
     const changes = findListChanges(previousItems, items);
-    sortedItems =
-      changes.length <= MAX_CHANGE_COUNT
-        ? applyChanges(changes)
-        : sortByKey(items, getKey);
+    sortedItems = changes ? applyChanges(changes) : sortByKey(items, getKey);
     previousItems = items;
     return sortedItems;
   };

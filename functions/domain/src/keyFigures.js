@@ -1,39 +1,24 @@
+import sum from 'lodash/sum.js';
 import { calculateUtilisation, sumWeeklySlots } from './capacity.js';
 
-function countPatients(patients) {
-  const stateCounts = {
-    waiting: 0,
-    place_found: 0,
-    in_treatment: 0,
-    archived: 0,
-  };
-  const treatingTherapistIds = new Set();
-  let urgentCount = 0;
-  for (const { state, priority, therapistId } of patients) {
-    stateCounts[state] += 1;
-    if (state === 'waiting' && priority === 'urgent') {
-      urgentCount += 1;
-    } else if (state === 'in_treatment') {
-      treatingTherapistIds.add(therapistId);
-    }
-  }
-  return {
-    patientCount: patients.length,
-    waitingCount: stateCounts.waiting,
-    urgentCount,
-    placeFoundCount: stateCounts.place_found,
-    inTreatmentCount: stateCounts.in_treatment,
-    treatingTherapistCount: treatingTherapistIds.size,
-  };
-}
-
-/** Returns the dashboard's figures for the patients and therapists of one or all locations. */
-export function calculateKeyFigures(patients, therapists) {
-  const counts = countPatients(patients);
+/**
+ * Returns the dashboard's figures for one or all locations.
+ *
+ * @param {object} patientCounts A result of createPatientCounter.
+ */
+export function calculateKeyFigures(patientCounts, therapists) {
+  const { byState, waitingByPriority, inTreatmentByTherapistId } =
+    patientCounts;
+  const inTreatmentCount = byState.get('in_treatment') ?? 0;
   const weeklySlots = sumWeeklySlots(therapists);
   return {
-    ...counts,
+    patientCount: sum([...byState.values()]),
+    waitingCount: byState.get('waiting') ?? 0,
+    urgentCount: waitingByPriority.get('urgent') ?? 0,
+    placeFoundCount: byState.get('place_found') ?? 0,
+    inTreatmentCount,
+    treatingTherapistCount: inTreatmentByTherapistId.size,
     weeklySlots,
-    utilisation: calculateUtilisation(counts.inTreatmentCount, weeklySlots),
+    utilisation: calculateUtilisation(inTreatmentCount, weeklySlots),
   };
 }

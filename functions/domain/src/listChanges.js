@@ -1,17 +1,32 @@
-/** With more changes than this, deriving a result again is faster than applying each change. */
-export const MAX_CHANGE_COUNT = 100;
+import { memoizeByObject } from './memoize.js';
 
-/**
- * Compares two lists of immutable items by index. Returns `{ previousItem, item }` for each index
- * at which they differ. Past the end of its list, either one is undefined.
- */
-export function findListChanges(previousItems, items) {
+const MAX_CHANGE_COUNT = 100;
+
+function compareLists(previousItems, items) {
   const changes = [];
   const length = Math.max(previousItems.length, items.length);
   for (let index = 0; index < length; index += 1) {
     if (previousItems[index] !== items[index]) {
+      if (changes.length === MAX_CHANGE_COUNT) {
+        return null;
+      }
       changes.push({ previousItem: previousItems[index], item: items[index] });
     }
   }
   return changes;
+}
+
+// A sort and several counts compare the same two lists after an edit.
+const getComparison = memoizeByObject(previousItems =>
+  memoizeByObject(items => compareLists(previousItems, items)),
+);
+
+/**
+ * Compares two immutable lists of immutable items by index. Returns `{ previousItem, item }` for
+ * each index at which they differ. Past the end of its list, either one is undefined.
+ *
+ * Returns null when there are so many changes that deriving a result again is faster.
+ */
+export function findListChanges(previousItems, items) {
+  return getComparison(previousItems)(items);
 }

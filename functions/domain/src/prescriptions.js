@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import { countDaysBetween } from './dates.js';
+import { createIncrementalCountBy } from './incrementalCountBy.js';
 import { memoizeByObject } from './memoize.js';
 import { isArchived } from './patientStates.js';
 import { foldText } from './text.js';
@@ -46,14 +47,14 @@ const getWorstStatusGetter = memoizeByObject(calendar =>
   }),
 );
 
-/** Returns a cached `getStatus(patient)`: the status of their worst open prescription, or null. */
+/** Returns `getStatus(patient)`: the status of their worst open prescription, or null. */
 export function createStatusGetter(prescriptionsByPatientId, calendar) {
   const getWorstStatus = getWorstStatusGetter(calendar);
-  return memoizeByObject(patient => {
+  return patient => {
     const prescriptions =
       !isArchived(patient) && prescriptionsByPatientId.get(patient.id);
     return prescriptions ? getWorstStatus(prescriptions) : null;
-  });
+  };
 }
 
 /** Returns `{ status, remainingDays }` of the patient's worst open prescription, or null. */
@@ -84,16 +85,18 @@ export function isPrescriptionNeeded(patient, prescriptions, today) {
   );
 }
 
-/** Counts patients by their worst status, as the waiting list's filter selects them. */
-export function countPatientsByPrescriptionStatus(patients, getStatus) {
-  const counts = { valid: 0, expiring: 0, expired: 0 };
-  patients.forEach(patient => {
-    const status = getStatus(patient);
-    if (status) {
-      counts[status] += 1;
-    }
+/**
+ * Returns a function that counts patients by their worst status, as the waiting list's filter
+ * selects them. It is fast when few have changed since its last call.
+ */
+export function createStatusCounter(getStatus) {
+  const countByStatus = createIncrementalCountBy(getStatus);
+  return patients => ({
+    valid: 0,
+    expiring: 0,
+    expired: 0,
+    ...Object.fromEntries(countByStatus(patients)),
   });
-  return counts;
 }
 
 /** Returns the open prescriptions, earliest validUntil first, then the closed ones, newest first. */
