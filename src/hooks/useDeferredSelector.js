@@ -8,7 +8,11 @@ export function useDeferredSelector(selector) {
   const [value, setValue] = useState(() => selector(store.getState()));
 
   useEffect(() => {
-    const updateValue = debounce(() => setValue(selector(store.getState())));
+    const updateValue = debounce(() => {
+      const state = store.getState();
+      // An updater's error reaches the error boundary. A timer's error would terminate the app.
+      setValue(() => selector(state));
+    });
     // The state can have changed between the render and this effect.
     updateValue();
     const unsubscribe = store.subscribe(updateValue);
