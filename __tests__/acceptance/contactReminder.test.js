@@ -4,6 +4,7 @@ import { db } from '../../dev/services/adminSdk';
 import { createPushGateway } from '../../functions/src/notifications/createPushGateway';
 import {
   getNotificationState,
+  waitForNextPushListener,
   waitForNotification,
   waitForPushToken,
 } from '../support/notificationActions';
@@ -33,10 +34,12 @@ test('acceptance 7: a reminder in one minute is pushed once, is listed, and Done
   const practice = await seedPracticeAtNoon();
   const patient = await practice.addPatient();
   const app = await renderSignedInApp(practice.admin);
+  const pushListenerOpened = waitForNextPushListener(app);
   await openPatient(app, 'Mia Müller');
 
   const reminderAt = await logContactWithReminder(app, practice.timeZone);
   const token = await waitForPushToken(practice.admin);
+  await pushListenerOpened;
   await waitUntil(() => getNotificationState(app).scheduled.length === 1);
 
   const pushGateway = createPushGateway({ db, now: reminderAt });

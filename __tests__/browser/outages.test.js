@@ -4,6 +4,7 @@ import { openPreview } from '../../dev/browser/openPreview';
 import { registerCleanup } from '../support/registerCleanup';
 import { readServerDocument, seedPractice } from '../support/seedPractice';
 import { updateOnServer } from '../support/serverChanges';
+import { signInToPreview } from '../support/signInToPreview';
 import { waitUntil } from '../support/waitUntil';
 
 test('sending and listening resume after an outage that raises no connectivity event', async () => {
@@ -12,9 +13,9 @@ test('sending and listening resume after an outage that raises no connectivity e
   const otherPatient = await practice.addPatient({ firstName: 'Ida' });
   const browser = await launchBrowser();
   registerCleanup(() => browser.close());
-  const { page, app, t, signIn, press, waitForText } =
-    await openPreview(browser);
-  await signIn(practice.admin.email);
+  const preview = await openPreview(browser);
+  const { page, app, t, press, waitForText } = preview;
+  await signInToPreview(preview, practice.admin);
   await press('Waiting list', 'tab');
   await press(/Mia Müller/);
   await press(t('patientForm.editTitle'));

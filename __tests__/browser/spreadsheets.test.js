@@ -5,6 +5,7 @@ import { pickFile } from '../../dev/browser/pickFile';
 import { readWorkbook } from '../support/readWorkbook';
 import { registerCleanup } from '../support/registerCleanup';
 import { seedPractice } from '../support/seedPractice';
+import { signInToPreview } from '../support/signInToPreview';
 import { readFixture } from '../support/workbooks';
 
 const TEST_TIMEOUT_MS = 240000;
@@ -17,7 +18,7 @@ test(
     registerCleanup(() => browser.close());
     const preview = await openPreview(browser);
     const { page, press } = preview;
-    await preview.signIn(practice.admin.email);
+    await signInToPreview(preview, practice.admin);
 
     await press('Import from Excel');
     await pickFile(preview, 'Choose file', {

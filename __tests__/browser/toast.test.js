@@ -2,6 +2,7 @@ import { launchBrowser } from '../../dev/browser/launchBrowser';
 import { openPreview } from '../../dev/browser/openPreview';
 import { registerCleanup } from '../support/registerCleanup';
 import { seedPractice } from '../support/seedPractice';
+import { signInToPreview } from '../support/signInToPreview';
 
 const TEST_TIMEOUT_MS = 240000;
 
@@ -11,8 +12,9 @@ test(
     const practice = await seedPractice();
     const browser = await launchBrowser();
     registerCleanup(() => browser.close());
-    const { signIn, fill, press, findByRole } = await openPreview(browser);
-    await signIn(practice.admin.email);
+    const preview = await openPreview(browser);
+    const { fill, press, findByRole } = preview;
+    await signInToPreview(preview, practice.admin);
     await press('More', 'tab');
     await press('Locations');
     const backButton = await findByRole('button', 'Back').boundingBox();

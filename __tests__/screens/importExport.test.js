@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { buildPatientRows, buildWorkbook } from '../../dev/seed/buildWorkbook';
 import { renderSignedInApp } from '../support/renderApp';
+import { runAndWaitForListeners } from '../support/runAndWaitForListeners';
 import { seedPractice } from '../support/seedPractice';
 import {
   confirmImport,
@@ -32,7 +33,9 @@ async function chooseOption(chipLabel, optionLabel) {
 
 async function restoreConnection() {
   await act(async () => app.phone.setOnline(false));
-  await act(async () => app.phone.setOnline(true));
+  await runAndWaitForListeners(app.phone, () =>
+    act(async () => app.phone.setOnline(true)),
+  );
   await app.waitForTextRemoval(/^Offline/);
 }
 

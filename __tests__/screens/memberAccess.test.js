@@ -6,6 +6,7 @@ import {
 } from '../../functions/src/members/changeMember';
 import { createHandlerContext } from '../support/createHandlerContext';
 import { renderSignedInApp } from '../support/renderApp';
+import { runAndWaitForListeners } from '../support/runAndWaitForListeners';
 import { seedPractice } from '../support/seedPractice';
 import { openFromMore } from '../support/teamActions';
 
@@ -29,7 +30,9 @@ function changeStaff(handler, fields) {
 }
 
 test('a promotion and a demotion apply with no new sign-in', async () => {
-  await changeStaff(handleUpdateMember, { role: 'admin', locationIds: [] });
+  await runAndWaitForListeners(app.phone, () =>
+    changeStaff(handleUpdateMember, { role: 'admin', locationIds: [] }),
+  );
   await openFromMore(app, 'Locations');
   await app.findByText('Add location');
 

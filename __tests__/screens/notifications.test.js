@@ -7,6 +7,7 @@ import {
   waitForPushToken,
 } from '../support/notificationActions';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
+import { runAndWaitForListeners } from '../support/runAndWaitForListeners';
 import { runNotificationJob } from '../support/runNotificationJob';
 import { readServerDocument, seedPractice } from '../support/seedPractice';
 import { openSettings } from '../support/settingsActions';
@@ -116,8 +117,12 @@ test('a waiting message is displayed after the token was cleared', async () => {
   await practice.addPatient({ priority: 'urgent' });
   await runNotificationJob(practice);
   await db.doc(`members/${practice.admin.id}`).update({ pushToken: null });
+  // Without the permission, the app does not register a token while its listeners are opening.
+  const { phone, device } = firstLaunch;
+  device.notifications.store.setState({ isPermissionGranted: false });
+  const app = await runAndWaitForListeners(phone, () => renderApp(phone));
 
-  const app = renderApp(firstLaunch.phone);
+  device.notifications.store.setState({ isPermissionGranted: true });
 
   expect(await waitForNotification(app)).toMatchObject({
     title: 'An urgent patient was added',

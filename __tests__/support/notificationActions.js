@@ -12,6 +12,23 @@ export function waitForPushToken(member) {
   );
 }
 
+/** Resolves when the next listener on pushMessages that `app` opens has its first result. */
+export function waitForNextPushListener({ api }) {
+  const { listenToQuery } = api;
+  return new Promise(resolve => {
+    api.listenToQuery = (querySpec, callbacks) =>
+      listenToQuery(querySpec, {
+        ...callbacks,
+        onData(documents) {
+          callbacks.onData(documents);
+          if (querySpec.collectionName === 'pushMessages') {
+            resolve();
+          }
+        },
+      });
+  });
+}
+
 export function waitForNotification(app) {
   return waitUntil(() => getNotificationState(app).displayed[0]);
 }

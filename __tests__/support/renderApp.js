@@ -13,6 +13,7 @@ import { App } from '../../src/App';
 import { createSignedInPhone } from './createPhone';
 import { createQueries } from './createQueries';
 import { registerCleanup } from './registerCleanup';
+import { runAndWaitForListeners } from './runAndWaitForListeners';
 
 // The testing library sends events only to its latest root, so all instances share one.
 const appElements = new Map();
@@ -86,9 +87,10 @@ export function renderApp(phone) {
   };
 }
 
-/** Launches the app for `member` on a new phone and waits for the dashboard. */
+/** Launches the app for `member` on a new phone and waits for its listeners and the dashboard. */
 export async function renderSignedInApp(member, deviceOptions) {
-  const app = renderApp(await createSignedInPhone(member, deviceOptions));
+  const phone = await createSignedInPhone(member, deviceOptions);
+  const app = await runAndWaitForListeners(phone, () => renderApp(phone));
   await app.findByText('Utilisation');
   return app;
 }

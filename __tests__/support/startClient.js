@@ -1,13 +1,11 @@
 import once from 'lodash/once';
 import { createSession } from '../../src/session/createSession';
 import { ALL_LOCATIONS } from '../../src/store/locationSelectors';
-import {
-  selectIsPracticeLoaded,
-  selectPreference,
-} from '../../src/store/practiceSelectors';
+import { selectIsPracticeLoaded } from '../../src/store/practiceSelectors';
 import { selectIsLocationLoaded } from '../../src/store/syncSelectors';
 import { createSignedInPhone } from './createPhone';
 import { registerCleanup } from './registerCleanup';
+import { runAndWaitForListeners } from './runAndWaitForListeners';
 import { waitUntil } from './waitUntil';
 
 /** Runs the production session and sync on `phone`, without the user interface. */
@@ -42,7 +40,7 @@ export function waitForFirstSync(client) {
 /** Starts a client for `member` on a new phone and waits until its listeners have caught up. */
 export async function startSyncedClient(member, wrapApi = api => api) {
   const phone = await createSignedInPhone(member);
-  const client = await startClient(phone, wrapApi(phone.createApi()));
-  await waitUntil(() => client.select(selectPreference, 'lastSyncedAt'));
-  return client;
+  return runAndWaitForListeners(phone, () =>
+    startClient(phone, wrapApi(phone.createApi())),
+  );
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@nextword/domain/dates';
-import { selectPreference } from '../../src/store/practiceSelectors';
 import { createSignedInPhone } from '../support/createPhone';
+import { runAndWaitForListeners } from '../support/runAndWaitForListeners';
 import { seedPractice } from '../support/seedPractice';
 import { startClient } from '../support/startClient';
 import { waitUntil } from '../support/waitUntil';
@@ -9,7 +9,7 @@ import { waitUntil } from '../support/waitUntil';
 async function syncOnce(phone) {
   const api = phone.createApi();
   const receivedIds = [];
-  const client = await startClient(phone, {
+  const recordingApi = {
     ...api,
     listenToChanges: (querySpec, callbacks) =>
       api.listenToChanges(querySpec, {
@@ -19,10 +19,10 @@ async function syncOnce(phone) {
           callbacks.onData(documents);
         },
       }),
-  });
-  const getSyncTime = () => client.select(selectPreference, 'lastSyncedAt');
-  const previousSyncTime = getSyncTime();
-  await waitUntil(() => getSyncTime() !== previousSyncTime);
+  };
+  const client = await runAndWaitForListeners(phone, () =>
+    startClient(phone, recordingApi),
+  );
   await client.stop();
   return receivedIds;
 }

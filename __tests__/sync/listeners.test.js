@@ -3,6 +3,7 @@ import { writeDocuments } from '../../dev/seed/writeDocuments';
 import { selectDocument } from '../../src/store/documentSelectors';
 import { createSignedInPhone } from '../support/createPhone';
 import { registerCleanup } from '../support/registerCleanup';
+import { runAndWaitForListeners } from '../support/runAndWaitForListeners';
 import { readServerDocument, seedPractice } from '../support/seedPractice';
 import {
   deletePatientOnServer,
@@ -158,7 +159,9 @@ test('a newly granted location is synced with a renewed token', async () => {
 
 test('a location that was lost and is granted again returns whole', async () => {
   const { practice, north, patient, staff, client } = await startStaffClient();
-  await updateMemberOnServer(staff, { locationIds: [north.id] });
+  await runAndWaitForListeners(client.phone, () =>
+    updateMemberOnServer(staff, { locationIds: [north.id] }),
+  );
   await waitForRemoval(client, patient);
 
   await updateMemberOnServer(staff, { locationIds: [practice.location.id] });

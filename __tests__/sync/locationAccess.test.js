@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { selectDocument } from '../../src/store/documentSelectors';
 import { selectUnsentCount } from '../../src/store/syncSelectors';
+import { runAndWaitForListeners } from '../support/runAndWaitForListeners';
 import { readServerDocument, seedPractice } from '../support/seedPractice';
 import { startSyncedClient } from '../support/startClient';
 import { waitUntil } from '../support/waitUntil';
@@ -77,7 +78,9 @@ test('a location that is removed and granted again returns complete', async () =
       role: 'staff',
       locationIds,
     });
-  await setLocations([north.id]);
+  await runAndWaitForListeners(staffClient.phone, () =>
+    setLocations([north.id]),
+  );
   await waitForRecordCounts(staffClient, NO_RECORDS);
 
   await setLocations([north.id, practice.location.id]);

@@ -144,18 +144,17 @@ test('a review item becomes a notice when its patient is deleted', async () => {
 });
 
 test('an edit of a prescription that was deleted after a move becomes a notice', async () => {
-  const { practice, patient, client } = await startWithPatient();
+  const practice = await seedPractice();
+  const north = await practice.addLocation({ name: 'North' });
+  const patient = await practice.addPatient();
+  const client = await startSyncedClient(practice.admin);
   const prescription = await createChildOnClient(
     client,
     'prescriptions',
     patient,
   );
   await waitForEmptyQueue(client);
-  await movePatientOnServer(
-    practice,
-    patient,
-    await practice.addLocation({ name: 'North' }),
-  );
+  await movePatientOnServer(practice, patient, north);
   await client.api.callFunction('deletePrescription', {
     prescriptionId: prescription.id,
   });
