@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { buildTherapist } from '../../dev/seed/documentBuilders';
 import { writeDocuments } from '../../dev/seed/writeDocuments';
 import { selectDocument } from '../../src/store/documentSelectors';
@@ -118,6 +119,27 @@ test('an interrupted first sync continues after its last stored page', async () 
       ([{ collectionName }]) => collectionName === 'therapists',
     ),
   ).toHaveLength(1);
+});
+
+test('a connection that has ended does not send its queued page requests', async () => {
+  const practice = await seedPractice();
+  await practice.addLocation({ name: 'North' });
+  const phone = await createSignedInPhone(practice.admin);
+  const responseCallbacks = [];
+  const getPage = jest.fn(
+    () => new Promise(resolve => responseCallbacks.push(resolve)),
+  );
+  await startClient(phone, { ...phone.createApi(), getPage });
+  await waitUntil(() => responseCallbacks.length > 0);
+  getPage.mockClear();
+
+  phone.setOnline(false);
+  responseCallbacks.forEach(sendResponse =>
+    sendResponse({ documents: [], nextPageToken: null }),
+  );
+  await setImmediate();
+
+  expect(getPage).not.toHaveBeenCalled();
 });
 
 test('a tombstone removes a patient who was deleted while the phone was offline, with their children', async () => {

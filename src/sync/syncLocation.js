@@ -60,12 +60,16 @@ function readCursor({ localData }, source) {
   return getCursor(localData.store.getState().tables, source);
 }
 
-async function fetchPage(connection, source, pageToken) {
+/** Resolves with null if the connection has ended before the request leaves its queue. */
+function fetchPage(connection, source, pageToken) {
   const { collectionName } = source;
   // The locations share a queue: all at once, their requests could all time out on a slow link.
   const enqueueRequest = connection.getPageQueue(collectionName);
-  const page = await enqueueRequest(() =>
-    connection.api.getPage(
+  return enqueueRequest(async () => {
+    if (connection.signal.aborted) {
+      return null;
+    }
+    const page = await connection.api.getPage(
       { collectionName, filters: buildLocationFilters(connection, source) },
       {
         timestampField: 'updatedAt',
@@ -73,9 +77,9 @@ async function fetchPage(connection, source, pageToken) {
         pageToken,
         timeoutMs: PAGE_TIMEOUT_MS,
       },
-    ),
-  );
-  return { ...page, isFirst: pageToken === null };
+    );
+    return { ...page, isFirst: pageToken === null };
+  });
 }
 
 /** Continues after the last stored page. Requests each page while the previous one is stored. */
@@ -91,7 +95,7 @@ async function downloadCollection(connection, source, queriedAt) {
 
   const { pageToken } = readCursor(connection, source);
   let page = await fetchPage(connection, source, pageToken);
-  while (page && !connection.signal.aborted) {
+  while (page) {
     [page] = await Promise.all([
       page.nextPageToken && fetchPage(connection, source, page.nextPageToken),
       storePage(page),
