@@ -75,6 +75,22 @@ test("reapplying a change keeps the colleague's other fields", async () => {
   });
 });
 
+test('a reapplied change is queued after the edits that were made since', async () => {
+  const { patient, client, reviewItems } = await replayAfterColleague(
+    { notes: 'Mine' },
+    { notes: 'Theirs' },
+  );
+  client.phone.setOnline(false);
+  await updatePatientOnClient(client, patient, { priority: 'high' });
+
+  await client.sync.reapplyReviewItem(reviewItems[0].id);
+
+  expect(getRecords(client, 'mutations')).toMatchObject([
+    { fields: { priority: 'high' } },
+    { fields: { notes: 'Mine' } },
+  ]);
+});
+
 test('a lastMutationId of null does not hide a conflict', async () => {
   const practice = await seedPractice();
   const patient = await practice.addPatient({ lastMutationId: null });
