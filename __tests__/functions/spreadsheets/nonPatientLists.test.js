@@ -26,6 +26,14 @@ describe.each([
     ],
   ],
   [
+    'stands on the left without an empty column',
+    [
+      'Team',
+      'Name|Telefon|Name|Diagnose',
+      'Vogt, Lena|0711 123456|Müller, Mia|SES',
+    ],
+  ],
+  [
     'stands on the left with equal headers',
     [
       'Team',
@@ -131,17 +139,23 @@ test('a date beside the title of the sheet does not begin a second list', async 
   expect(patients).toMatchObject([{ firstName: 'Mia' }]);
 });
 
-test('a table under the title "Kontaktiert" holds patients', async () => {
-  const { patients } = await parseLines([
-    'Name|Telefon',
-    'Müller, Mia|0711 123456',
-    'Kontaktiert',
-    'Name|Telefon',
-    'Brandt, Karl',
-  ]);
+test.each(['Kontaktiert', 'Erstkontakt', 'Schwarztal'])(
+  'a table under the title %j holds patients',
+  async title => {
+    const { patients } = await parseLines([
+      'Name|Telefon',
+      'Müller, Mia|0711 123456',
+      title,
+      'Name|Telefon',
+      'Brandt, Karl',
+    ]);
 
-  expect(patients).toMatchObject([{ firstName: 'Mia' }, { firstName: 'Karl' }]);
-});
+    expect(patients).toMatchObject([
+      { firstName: 'Mia' },
+      { firstName: 'Karl' },
+    ]);
+  },
+);
 
 function parseSecondPerson(title) {
   return parseLines([
@@ -152,7 +166,6 @@ function parseSecondPerson(title) {
 }
 
 test.each([
-  '',
   'Eltern',
   'Eltern der Kinder',
   'Rechnungsempfänger',
@@ -254,5 +267,18 @@ test.each([
       { firstName: 'Mia' },
       { firstName: 'Karl' },
     ]);
+  },
+);
+
+test.each(['Lehrerin', 'Lehrkraft'])(
+  'a list with equal headers under the title %j adds no patient',
+  async title => {
+    const { patients } = await parseLines([
+      `|||${title}`,
+      'Name|Telefon||Name|Telefon',
+      'Müller, Mia|||Vogt, Lena|0711 123456',
+    ]);
+
+    expect(patients).toMatchObject([{ firstName: 'Mia' }]);
   },
 );

@@ -4,12 +4,16 @@ import { joinNameColumns } from './joinNameColumns.js';
 import { enforceLimit } from './limits.js';
 
 function moveCells(row, columnNumbers, tableIndex) {
-  const cells = row.cells.map(cell => ({
+  const moveCell = cell => ({
     ...cell,
     tableIndex,
     columnNumber: columnNumbers.get(cell.columnNumber) ?? cell.columnNumber,
-  }));
-  return { ...row, cells };
+  });
+  return {
+    ...row,
+    cells: row.cells.map(moveCell),
+    comments: row.comments.map(moveCell),
+  };
 }
 
 function getLastColumnNumber(tables) {
@@ -45,7 +49,7 @@ export function alignTables(tables) {
       cells.map(cell => {
         const key = getHeaderKey(cell);
         const candidates = [...unusedCells].filter(
-          header => header.key === key,
+          header => header.key === key && header.isDetached === cell.isDetached,
         );
         let target =
           candidates.find(({ text }) => text === cell.text) ?? candidates[0];

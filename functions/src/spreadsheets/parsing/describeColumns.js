@@ -49,6 +49,7 @@ function collectColumns(headerCells, rows) {
   for (const cell of headerCells) {
     getColumn(cell).header = shortenText(cell.text);
     getColumn(cell).headerMatch = matchHeader(cell.text);
+    getColumn(cell).isDetached = cell.isDetached;
   }
   for (const row of rows) {
     row.cells.forEach(cell => getColumn(cell).cells.push(cell));

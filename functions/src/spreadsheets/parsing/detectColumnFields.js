@@ -52,11 +52,15 @@ function resolveNameField(column, headerFields) {
   return hasMostlyCommas(column.cells) ? 'lastFirstName' : 'firstLastName';
 }
 
+export function isPlausibleText(cell) {
+  return cell.type !== 'number' && !YES_OR_NO.test(cell.text);
+}
+
 // "Patient" can hold numbers, "Kind" check marks, and "aufgenommen von" initials.
 function hasPlausibleValues({ headerMatch, cells }) {
   return DATE_FIELDS.includes(headerMatch.field)
     ? cells.some(cell => /\d/.test(cell.text))
-    : cells.some(cell => cell.type !== 'number' && !YES_OR_NO.test(cell.text));
+    : cells.some(isPlausibleText);
 }
 
 function getGroupHeader({ columnNumber }, groupCells) {
@@ -146,8 +150,12 @@ function getPatientColumns(columns, groupCells) {
 
 /** Returns the field of each column that has a known header, by its letter. */
 export function detectColumnFields(columns, groupCells) {
+  const attachedColumns = columns.filter(column => !column.isDetached);
   const matchedColumns = rankColumns(
-    getPatientColumns(omitStaffColumns(columns, groupCells), groupCells),
+    getPatientColumns(
+      omitStaffColumns(attachedColumns, groupCells),
+      groupCells,
+    ),
     groupCells,
   );
   const headerFields = matchedColumns.map(column =>

@@ -1,7 +1,9 @@
 import { getHeaderKey } from './headerRows.js';
 
 function findHeader({ headerCells }, key) {
-  return headerCells.find(cell => getHeaderKey(cell) === key);
+  return headerCells.find(
+    cell => !cell.isDetached && getHeaderKey(cell) === key,
+  );
 }
 
 function hasSplitNames(table) {

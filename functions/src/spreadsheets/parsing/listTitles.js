@@ -6,11 +6,12 @@ import { isNameHeader } from './headerRows.js';
 // "Eltern der Kinder" only refers to patients.
 const PATIENT_TITLE =
   /(?<!\b(der|of|of the) )\b(\w*kinder|children|jugendliche|erwachsene|adults|\w*(patient|klient)(en|innen)|patients|clients|warteliste|waiting list)\b/;
+// "Schwarztal" is a place, not a doctor.
 const STAFF_TITLE =
-  /arzt|aerzt|therapeut|logopaed(in|e)|team|mitarbeite|personal\b|erzieher|lehre?r|doctor|therapist|staff|teacher/;
+  /(?<!schw)ae?rzt|therapeut|logopaed(in|e)|team|mitarbeite|personal\b|erzieher|lehr(er|kr)|doctor|therapist|staff|teacher/;
 // "Privatversicherte" are patients, and "Versicherter" is the parent who holds the policy.
 const RELATIVE_TITLE =
-  /[ck]onta[ck]t(?!iert|ed|list)|^(haupt)?versichert|rechnung|kostentraeger|eltern|\b(mama|papa|oma|opa|vormund|billing|invoice|insured)\b/;
+  /(?<!erst)[ck]onta[ck]t(?!iert|ed|list)|^(haupt)?versichert|rechnung|kostentraeger|eltern|\b(mama|papa|oma|opa|vormund|billing|invoice|insured)\b/;
 
 export function isPatientTitle(title) {
   return PATIENT_TITLE.test(transliterateText(title));

@@ -71,6 +71,16 @@ function addCell(draft, cell, column, options) {
   }
 }
 
+// A comment in a detached column can be about another patient.
+function getCommentTexts({ comments }, columnsByNumber) {
+  return comments
+    .filter(({ columnNumber }) => {
+      const column = columnsByNumber.get(columnNumber);
+      return !column?.isDetached || column.field !== null;
+    })
+    .map(({ text }) => text);
+}
+
 /**
  * Returns the `patient` in `row`, with null for each empty field, and the row's `warnings`.
  *
@@ -90,7 +100,7 @@ export function readPatient(row, columnsByNumber, options) {
   const { patient, warnings } = draft;
   const notes = [
     ...draft.noteLines,
-    ...row.comments.map(({ text }) => text),
+    ...getCommentTexts(row, columnsByNumber),
   ].join('\n');
   patient.notes = truncateText(notes, MAX_NOTES_LENGTH) || null;
   patient.priority ??= 'normal';

@@ -3,6 +3,7 @@ import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import xorBy from 'lodash/xorBy.js';
+import { markDetachedColumns } from './detachedColumns.js';
 import { findSecondListColumn } from './findSecondList.js';
 import { matchHeader } from './headerNames.js';
 import {
@@ -163,7 +164,7 @@ export function splitTables(firstTable) {
     .filter((table, index) => index === 0 || table.rows.length > 0);
   const nonPatientTables = findNonPatientTables(tables);
   return {
-    tables: difference(tables, nonPatientTables),
+    tables: difference(tables, nonPatientTables).map(markDetachedColumns),
     nonPatientTables,
     hasAdjacentLists:
       nonPatientTables.length === 0 &&
