@@ -24,6 +24,21 @@ async function prepareImport(rows = buildPatientRows(3)) {
   return { practice, context, base64, input };
 }
 
+/** Runs an import whose first batch of patients is rejected. */
+async function importWithFailingCommit(context, input) {
+  const failingBatch = db.batch();
+  failingBatch.commit = () => Promise.reject(new Error('Commit failed'));
+  const lockBatch = db.batch();
+  const batchSpy = jest
+    .spyOn(db, 'batch')
+    .mockReturnValueOnce(lockBatch)
+    .mockReturnValueOnce(failingBatch);
+  await expect(handleImportPatients(context, input)).rejects.toThrow(
+    'Commit failed',
+  );
+  batchSpy.mockRestore();
+}
+
 test('an imported patient is waiting, with consent recorded and the added date at noon', async () => {
   const { practice, context, input } = await prepareImport(buildPatientRows(1));
 
@@ -162,22 +177,23 @@ test('repeating an import whose commit failed adds only the missing patients', a
   const { practice, context, input } = await prepareImport(
     buildPatientRows(250),
   );
-  const failingBatch = db.batch();
-  failingBatch.commit = () => Promise.reject(new Error('Commit failed'));
-  const lockBatch = db.batch();
-  const batchSpy = jest
-    .spyOn(db, 'batch')
-    .mockReturnValueOnce(lockBatch)
-    .mockReturnValueOnce(failingBatch);
-  await expect(handleImportPatients(context, input)).rejects.toThrow(
-    'Commit failed',
-  );
-  batchSpy.mockRestore();
+  await importWithFailingCommit(context, input);
 
   const result = await handleImportPatients(context, input);
 
   expect(result).toEqual({ addedCount: 250 });
   expect(await practice.readCollection('patients')).toHaveLength(250);
+});
+
+test('after a failed commit, only the four pending batches are stored', async () => {
+  const { practice, context, input } = await prepareImport(
+    buildPatientRows(600),
+  );
+
+  await importWithFailingCommit(context, input);
+
+  const patients = await practice.readCollection('patients');
+  expect(patients.length).toBe(400);
 });
 
 test('two imports of one file at the same time add nobody twice', async () => {

@@ -68,8 +68,14 @@ export async function writePatients(db, patients, importOptions) {
   const batchQueue = chunk(zip(ids, patients), BATCH_SIZE);
   const buildData = createDataBuilder(importOptions);
   const workers = times(CONCURRENT_BATCH_COUNT, async () => {
-    while (batchQueue.length > 0) {
-      await createDocuments(db, batchQueue.shift(), buildData);
+    try {
+      while (batchQueue.length > 0) {
+        await createDocuments(db, batchQueue.shift(), buildData);
+      }
+    } catch (error) {
+      // Each later batch would rank before the failed one, whose retry has a later addedAt.
+      batchQueue.length = 0;
+      throw error;
     }
   });
   // A failure must not release the import lock while other commits are pending.
