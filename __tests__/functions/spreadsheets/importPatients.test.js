@@ -149,6 +149,21 @@ test('the preview lists a stored patient as a duplicate, even an archived one', 
   ]);
 });
 
+test('the preview skips a row that holds only the name of a location', async () => {
+  const { practice, context, base64 } = await prepareImport([
+    ['Name', 'Diagnose'],
+    ['Bad Cannstatt'],
+    ['Mia Müller', 'SES'],
+  ]);
+  await practice.addLocation({ name: 'Bad Cannstatt' });
+
+  const { skippedRows } = await handlePreviewImport(context, { base64 });
+
+  expect(skippedRows).toMatchObject([
+    { rowNumber: 2, issues: [{ code: 'section_heading' }] },
+  ]);
+});
+
 test('a patient of another practice is no duplicate', async () => {
   const { context, input } = await prepareImport();
   await handleImportPatients(context, input);

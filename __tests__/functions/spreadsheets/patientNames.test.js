@@ -71,3 +71,21 @@ test.each([
 
   expect(getIssueCodes(warnings)).toEqual(['name_unusual']);
 });
+
+test.each([
+  ['Name', 'Paul Klein (Kita Sonnenschein)'],
+  ['Name', 'Klein, Paul (Kita Sonnenschein)'],
+  ['Name Vorname', 'Klein Paul (Kita Sonnenschein)'],
+])(
+  'under %j, the remark in %j follows the first name',
+  async (header, name) => {
+    const { patients } = await parseRows([
+      [header, 'Diagnose'],
+      [name, 'SES'],
+    ]);
+
+    expect(patients).toMatchObject([
+      { lastName: 'Klein', firstName: 'Paul (Kita Sonnenschein)' },
+    ]);
+  },
+);

@@ -1,4 +1,4 @@
-import { getIssueCodes, parseRows } from '../../support/workbooks';
+import { getIssueCodes, parseLines, parseRows } from '../../support/workbooks';
 
 const HEADERS = ['Name', 'Diagnose'];
 const MIA_ROW = ['Mia Müller', 'SES'];
@@ -17,6 +17,10 @@ test.each([
   'Rückruf offen',
   'Kinder, vormittags',
   'Hausbesuche (ab Mai)',
+  'Montag (vormittags)',
+  'März (2026)',
+  'Team Nord',
+  'Therapeutin Haas',
   '--- Frau Vogt ---',
 ])('the heading %j is skipped and listed', async text => {
   const { patients, skippedRows } = await parseRows([HEADERS, [text], MIA_ROW]);
@@ -58,6 +62,43 @@ test('a heading that resembles a name is skipped among names with commas', async
   ]);
 
   expect(getIssueCodes(skippedRows)).toEqual(['section_heading']);
+});
+
+test('a heading among names with commas is skipped even if another table has no commas', async () => {
+  const { patients } = await parseLines([
+    'Name|Diagnose',
+    'Bad Cannstatt',
+    'Müller, Mia|SES',
+    'Name|Diagnose',
+    'Karl Brandt|Aphasie',
+  ]);
+
+  expect(patients).toMatchObject([{ firstName: 'Mia' }, { firstName: 'Karl' }]);
+});
+
+test('a heading that resembles a name is skipped directly above further headers', async () => {
+  const { skippedRows } = await parseRows([
+    HEADERS,
+    MIA_ROW,
+    ['Bad Cannstatt'],
+    HEADERS,
+    ['Karl Brandt', 'Aphasie'],
+  ]);
+
+  expect(getIssueCodes(skippedRows)).toEqual(['section_heading']);
+});
+
+test('a row with only a name is imported if an empty row separates it from further headers', async () => {
+  const { patients } = await parseRows([
+    HEADERS,
+    MIA_ROW,
+    ['Anna Freitag'],
+    [],
+    HEADERS,
+    ['Karl Brandt', 'Aphasie'],
+  ]);
+
+  expect(patients).toHaveLength(3);
 });
 
 test.each([

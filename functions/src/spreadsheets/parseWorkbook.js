@@ -30,6 +30,7 @@ function requireTable(tables, sheetName) {
  * @param {Buffer} buffer
  * @param {object} options Only `today` is required. The layout options override what is detected.
  * @param {Set<string>} options.storedKeys The duplicate keys of the practice's patients.
+ * @param {Set<string>} options.locationKeys The keys of the practice's location names.
  * @param {string} options.sheetName
  * @param {number} options.headerRowNumber 0 for a sheet with no header row.
  * @param {object} options.columnFields The field of each column, by its letter.
@@ -37,7 +38,7 @@ function requireTable(tables, sheetName) {
  */
 export async function parseWorkbook(
   buffer,
-  { today, storedKeys = new Set(), ...layout },
+  { today, storedKeys = new Set(), locationKeys = new Set(), ...layout },
 ) {
   const tables = findTables(await loadSheets(buffer));
   const table = requireTable(tables, layout.sheetName);
@@ -67,6 +68,7 @@ export async function parseWorkbook(
   const { patients, skippedRows, warnings } = collectPatients(rows, columns, {
     today,
     storedKeys,
+    locationKeys,
     isDate1904: table.isDate1904,
   });
   return {

@@ -22,3 +22,10 @@ export function readPatientIdentities({ db }, practiceId) {
     ),
   );
 }
+
+export async function readLocationNames({ db }, practiceId) {
+  const locations = await readDocuments(
+    queryPractice(db, 'locations', practiceId).select('name'),
+  );
+  return locations.map(location => location.name);
+}

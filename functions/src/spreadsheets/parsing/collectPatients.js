@@ -93,7 +93,7 @@ function buildHeadingReport({ rowNumber, cells }) {
 export function collectPatients(
   rows,
   columns,
-  { today, isDate1904, storedKeys },
+  { today, isDate1904, storedKeys, locationKeys },
 ) {
   const columnsByNumber = new Map(
     columns.map(column => [column.columnNumber, column]),
@@ -102,7 +102,11 @@ export function collectPatients(
   const rowNumbersByKey = new Map();
   const result = { patients: [], skippedRows: [], warnings: [] };
   const patientRows = getPatientRows(rows, columnsByNumber);
-  const bareRowKinds = classifyBareRows(patientRows, columnsByNumber);
+  const bareRowKinds = classifyBareRows(
+    patientRows,
+    columnsByNumber,
+    locationKeys,
+  );
 
   for (const row of patientRows) {
     if (bareRowKinds.get(row) === 'heading') {

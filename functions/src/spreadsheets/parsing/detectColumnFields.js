@@ -5,7 +5,6 @@ import {
   REPEATABLE_FIELDS,
 } from '@nextword/domain/importMapping';
 import difference from 'lodash/difference.js';
-import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { hasPatientWord, isNameHeaderField } from './headerNames.js';
@@ -14,20 +13,9 @@ import {
   isRelativeTitle,
   isStaffTitle,
 } from './listTitles.js';
-import { isHeadingText } from './sectionHeadings.js';
+import { hasMostlyCommas, isHeadingText } from './sectionHeadings.js';
 
 const YES_OR_NO = /^(x|ja|nein|yes|no)$/i;
-
-// Each table of a sheet can write its names another way, so none may outvote another.
-function hasMostlyCommas(cells) {
-  const nameCells = cells.filter(cell => !isHeadingText(cell.text));
-  const countedCells = nameCells.length > 0 ? nameCells : cells;
-  return Object.values(groupBy(countedCells, 'tableIndex')).every(
-    tableCells =>
-      tableCells.filter(cell => cell.text.includes(',')).length * 2 >=
-      tableCells.length,
-  );
-}
 
 /** Returns an example if most names lack a comma, because "Müller Mia" looks like "Mia Müller". */
 export function findAmbiguousName(cells) {

@@ -1,11 +1,15 @@
 // In a column with both names, a heading between the rows would be split like a name.
 import {
   COMBINED_NAME_FIELDS,
+  getLocationKey,
   NAME_FIELDS,
 } from '@nextword/domain/importMapping';
 import { transliterateText } from '@nextword/domain/text';
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
+import memoize from 'lodash/memoize.js';
 import partition from 'lodash/partition.js';
-import { isLastNameParticle } from './splitName.js';
+import { isLastNameParticle, splitRemark } from './splitName.js';
 
 // Weekdays and months are missing, because Freitag and April are names too.
 const HEADING_WORD = new RegExp(
@@ -15,6 +19,7 @@ const HEADING_WORD = new RegExp(
     /\b(\w*(patient|klient)(en|innen)|patients|clients|faelle|cases)\b/,
     /\b(\w*anmeldungen|anfragen|referrals|warteliste|waiting list|\w*termine|appointments)\b/,
     /\b(hausbesuche?|visits|\w*gruppen?|groups?|praxis|standort|filiale|clinic|kita|\w*schule|school)\b/,
+    /\b(\w*team|mitarbeiter\w*|\w*therapeut(in|en|innen)?|logopaed(e|en|in|innen)|therapists?)\b/,
     /\b(dringend|urgent|erledigt|archive?|sonstige|\w+stoerung(en)?|\w*therapie|therapy)\b/,
     /\b(noch|nicht|keine?|ohne|bereits|offen|warte[nt]|anrufen|rueckruf|angemeldet|erreicht|abgesagt|kontaktiert)\b/,
     /\b(not|yet|waiting|pending|contacted|cancell?ed)\b/,
@@ -25,16 +30,10 @@ const HEADING_WORD = new RegExp(
 
 // Kinder is a last name too: "Kinder, Tim", but not "Kinder, Montag".
 const LAST_NAME_KINDER = /^kinder, (?!\w+tags?\b|mittwoch)/;
-const TRAILING_REMARK = /(?<=\S) ?\([^()]*\)$/;
-
-/** "Klein, Paul (dringend)" gives "Klein, Paul". */
-function removeRemark(text) {
-  return text.replace(TRAILING_REMARK, '');
-}
 
 function hasHeadingWord(text) {
   return HEADING_WORD.test(
-    transliterateText(removeRemark(text)).replace(LAST_NAME_KINDER, ''),
+    transliterateText(splitRemark(text).name).replace(LAST_NAME_KINDER, ''),
   );
 }
 
@@ -52,8 +51,28 @@ function hasSentenceCase(text) {
 /** True for "März 2026", "Stand: heute", "--- Neu ---", "Home visits" and "Kinder Montag". */
 export function isHeadingText(text) {
   return (
-    /^[^,]*[\d:]|^[-–—=*_#>]/.test(removeRemark(text)) || hasHeadingWord(text)
+    /^[^,]*[\d:]|^[-–—=*_#>]/.test(splitRemark(text).name) ||
+    hasHeadingWord(text)
   );
+}
+
+// Each table of a sheet can write its names another way, so none may outvote another.
+export function hasMostlyCommas(cells) {
+  const nameCells = cells.filter(cell => !isHeadingText(cell.text));
+  const countedCells = nameCells.length > 0 ? nameCells : cells;
+  return Object.values(groupBy(countedCells, 'tableIndex')).every(
+    tableCells =>
+      tableCells.filter(cell => cell.text.includes(',')).length * 2 >=
+      tableCells.length,
+  );
+}
+
+/** Maps each `tableIndex` to true if most names in that table's column `columnNumber` have a comma. */
+function getCommaUsage(rows, columnNumber) {
+  const nameCells = rows.flatMap(({ cells }) =>
+    cells.filter(cell => cell.columnNumber === columnNumber),
+  );
+  return mapValues(groupBy(nameCells, 'tableIndex'), hasMostlyCommas);
 }
 
 /** Returns the name cells of a row that has no other value of a patient, and otherwise null. */
@@ -76,8 +95,10 @@ function getBareNameCells({ cells }, columnsByNumber) {
 /**
  * Maps each of `rows` that has only name cells to 'heading', to null for a patient, or to
  * 'uncertain' for a plausible name in a list whose other rows have more values, or in sentence case.
+ *
+ * @param {Set<string>} locationKeys The keys of the practice's location names, which are headings.
  */
-export function classifyBareRows(rows, columnsByNumber) {
+export function classifyBareRows(rows, columnsByNumber, locationKeys) {
   const bareRows = rows
     .map(row => ({ row, cells: getBareNameCells(row, columnsByNumber) }))
     .filter(({ cells }) => cells?.length > 0);
@@ -85,25 +106,32 @@ export function classifyBareRows(rows, columnsByNumber) {
   const isBoldUnusual =
     rows.filter(row => row.cells.some(cell => cell.isBold)).length * 2 <=
     rows.length;
+  const getColumnCommaUsage = memoize(columnNumber =>
+    getCommaUsage(rows, columnNumber),
+  );
 
-  function classifyRow({ rowNumber }, cells) {
+  function classifyRow({ rowNumber, isAboveHeaders }, cells) {
     if (cells.length > 1) {
       return cells.every(cell => isHeadingText(cell.text)) ? 'heading' : null;
     }
-    const [{ columnNumber, text, mergeEndRow, isBold }] = cells;
-    const { field, ambiguousName } = columnsByNumber.get(columnNumber);
+    const [{ columnNumber, text, mergeEndRow, isBold, tableIndex }] = cells;
+    const { field } = columnsByNumber.get(columnNumber);
     if (!COMBINED_NAME_FIELDS.includes(field)) {
       return null;
     }
     const isMergedAcrossColumns = mergeEndRow === rowNumber;
-    if (isMergedAcrossColumns || isHeadingText(text)) {
+    const isLocationName = locationKeys.has(getLocationKey(text));
+    if (isMergedAcrossColumns || isLocationName || isHeadingText(text)) {
       return 'heading';
     }
     if (text.includes(',')) {
       return hasSentenceCase(text) ? 'uncertain' : null;
     }
-    // A column has no ambiguousName if most of its names have a comma.
-    if ((isBold && isBoldUnusual) || (isBareUnusual && !ambiguousName)) {
+    const lacksUsualComma = getColumnCommaUsage(columnNumber)[tableIndex];
+    if (
+      (isBold && isBoldUnusual) ||
+      (isBareUnusual && (lacksUsualComma || isAboveHeaders))
+    ) {
       return 'heading';
     }
     return isBareUnusual || hasSentenceCase(text) ? 'uncertain' : null;

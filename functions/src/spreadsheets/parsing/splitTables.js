@@ -90,6 +90,13 @@ function findTitleCells(section, headerCells) {
   return isContinuation ? section.titleCells : [];
 }
 
+/** Sets `isAboveHeaders` on the last row of `section` if it directly precedes `headerRow`. */
+function markRowAboveHeaders({ rows }, headerRow) {
+  if (rows.at(-1)?.rowNumber === headerRow.rowNumber - 1) {
+    rows[rows.length - 1] = { ...rows.at(-1), isAboveHeaders: true };
+  }
+}
+
 function splitIntoSections(table, headerTexts) {
   const sections = [createSection(table)];
   for (const row of table.rows) {
@@ -105,6 +112,7 @@ function splitIntoSections(table, headerTexts) {
     }
     if (hasHeader && startsSection(section, cells, headerTexts)) {
       const titleCells = findTitleCells(section, cells);
+      markRowAboveHeaders(section, row);
       sections.push(createSection({ titleCells, headerCells: cells }));
     } else {
       section.rows.push(row);
