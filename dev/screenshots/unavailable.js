@@ -22,6 +22,21 @@ async function captureDeletedPatient(
   await press(t('recordGone.action'));
 }
 
+/** Opens a date picker that throws while rendering, which reaches the app's error boundary. */
+async function captureCrash({ page, t, press, waitForText }, capture) {
+  await page.evaluate(() => {
+    window.previewDevice.DateTimePicker = () => {
+      throw new Error('Intentional render error in DateTimePicker');
+    };
+  });
+  await press(t('patientForm.addTitle'));
+  await press(t('common.pickDate', { label: t('fields.addedAt') }));
+  await waitForText(t('crash.title'));
+  await capture('crash');
+  await press(t('common.retry'));
+  await waitForText(t('dashboard.utilisation'));
+}
+
 async function captureLostRole(preview, capture, { members, locations }) {
   const { t, press, waitForText } = preview;
   await press(t('titles.more'), 'tab');
@@ -33,9 +48,10 @@ async function captureLostRole(preview, capture, { members, locations }) {
   await capture('admin-only');
 }
 
-/** Captures screens whose record or permission is removed while they are open. */
+/** Captures screens whose record or permission is removed while they are open, and a crash. */
 export async function runScenario(preview, capture) {
   const documents = await signInToDemoPractice(preview);
   await captureDeletedPatient(preview, capture, documents);
+  await captureCrash(preview, capture);
   await captureLostRole(preview, capture, documents);
 }
