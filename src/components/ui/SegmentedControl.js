@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, sizes, spacing, useColors } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Below this window width, the waiting list's German tabs fit one row only in smaller text.
+const MIN_WIDTH_FOR_LABEL_TEXT = 340;
 
 /** `options` is a list of `{ value, label, disabled }`. `role` is 'tab' or 'radio'. */
 export function SegmentedControl({
@@ -12,7 +15,10 @@ export function SegmentedControl({
   role = 'tab',
 }) {
   const colors = useColors();
+  const { width } = useWindowDimensions();
   const isTabList = role === 'tab';
+  const textVariant =
+    width < MIN_WIDTH_FOR_LABEL_TEXT ? 'captionStrong' : 'label';
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
@@ -31,7 +37,7 @@ export function SegmentedControl({
             aria-label={option.label}
             disabled={option.disabled}
             onPress={() => !isSelected && onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isTabList && styles.tab]}
             {...selectionProps}
           >
             <View
@@ -41,7 +47,7 @@ export function SegmentedControl({
               ]}
             >
               <Text
-                variant="label"
+                variant={textVariant}
                 color={isSelected ? 'onPrimary' : 'text'}
                 align="center"
               >
@@ -67,6 +73,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  // Radio groups have no minimum width: six weekdays would wrap in a card on a 320-point screen.
+  tab: { minWidth: sizes.touchTarget },
   segment: {
     minHeight: 38,
     justifyContent: 'center',
