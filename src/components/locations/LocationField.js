@@ -3,7 +3,7 @@ import { useLocationOptions } from '../../hooks/useLocationOptions';
 import { useSelector } from '../../hooks/useSync';
 import { selectLocationName } from '../../store/locationSelectors';
 import { FormChipField } from '../forms';
-import { TextField } from '../ui';
+import { Icon, TextField } from '../ui';
 
 /** The form field `locationId`. With `lockedHint`, it cannot be changed and says why. */
 export function LocationField({ form, lockedHint }) {
@@ -21,6 +21,7 @@ export function LocationField({ form, lockedHint }) {
         label={t('fields.locationId')}
         value={locationName}
         hint={lockedHint}
+        trailing={<Icon name="lock-outline" color="secondaryText" />}
       />
     );
   }
