@@ -33,6 +33,9 @@ async function captureCrash({ page, t, press, waitForText }, capture) {
   await press(t('common.pickDate', { label: t('fields.addedAt') }));
   await waitForText(t('crash.title'));
   await capture('crash');
+  await press(t('common.signOut'));
+  await capture('crash-sign-out');
+  await press(t('common.cancel'));
   await press(t('common.retry'));
   await waitForText(t('dashboard.utilisation'));
 }

@@ -1,19 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { CenteredLayout } from '../layout';
-import { Button, StatusMessage } from '../ui';
+import { useSession, useSessionState } from '../../hooks/useSession';
+import { RecoveryMessage } from './RecoveryMessage';
 
 export function CrashMessage({ resetErrorBoundary }) {
   const { t } = useTranslation();
+  const session = useSession();
+  const isSignedIn = useSessionState(state => state.email !== null);
+
+  async function signOutAndRetry() {
+    await session.signOut();
+    resetErrorBoundary();
+  }
+
   return (
-    <CenteredLayout>
-      <StatusMessage
-        icon="alert-circle-outline"
-        tone="error"
-        title={t('crash.title')}
-        message={t('crash.message')}
-      >
-        <Button label={t('common.retry')} onPress={resetErrorBoundary} />
-      </StatusMessage>
-    </CenteredLayout>
+    <RecoveryMessage
+      icon="alert-circle-outline"
+      title={t('crash.title')}
+      message={t('crash.message')}
+      onRetry={resetErrorBoundary}
+      onSignOut={isSignedIn ? signOutAndRetry : undefined}
+    />
   );
 }
