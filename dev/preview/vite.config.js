@@ -1,5 +1,10 @@
 import { defineConfig, transformWithOxc } from 'vite';
-import { FIREBASE_CONFIG, HOST, PORTS } from '../services/settings.js';
+import {
+  FIREBASE_CONFIG,
+  HOST,
+  PORT_OFFSET,
+  PORTS,
+} from '../services/settings.js';
 
 // Libraries ship their browser variants as .web.js files. The app itself has none.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
@@ -15,7 +20,8 @@ const jsxInJsFiles = {
 
 export default defineConfig({
   root: 'dev/preview',
-  cacheDir: '../../build/vite-cache',
+  // Each server rewrites its cache at start-up, so Vite refuses a second one on the same directory.
+  cacheDir: `../../build/vite-cache-${PORT_OFFSET}`,
   plugins: [jsxInJsFiles],
   define: {
     global: 'globalThis',

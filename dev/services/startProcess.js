@@ -3,11 +3,12 @@ import { createWriteStream, mkdirSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { SetupError } from './prerequisites.js';
 import { waitForExitCode } from './runCommand.js';
+import { PORT_OFFSET } from './settings.js';
 
-const LOG_DIRECTORY = 'build/logs';
+const LOG_DIRECTORY = `build/logs/${PORT_OFFSET}`;
 
 /**
- * Starts a server process that logs to build/logs/<name>.log, and waits until its output matches
+ * Starts a server process that logs to LOG_DIRECTORY/<name>.log, and waits until its output matches
  * `readyPattern`. The returned `failure` promise rejects when the process exits by itself.
  */
 export async function startProcess(
