@@ -159,3 +159,38 @@ test('a list of contacts on the left is imported if both lists have a title', as
 
   expect(patients).toMatchObject([{ firstName: 'Karl' }, { firstName: 'Mia' }]);
 });
+
+test.each([
+  ['Kind|||Eltern', 'Anmeldung'],
+  ['Kind|||Eltern', 'Geburtsdatum'],
+  ['Warteliste', 'Anmeldung'],
+])(
+  'under %s, a column %s after the parent does not make the parent the patient',
+  async (titleLine, header) => {
+    const { patients } = await parseLines([
+      titleLine,
+      `Name|Alter||Name|Telefon|${header}`,
+      'Müller, Mia|5||Müller, Sabine|0711 123456|01.03.2026',
+    ]);
+
+    expect(patients).toMatchObject([{ firstName: 'Mia' }]);
+  },
+);
+
+test.each([
+  ['Anmeldung', '01.03.2026'],
+  ['Priorität', 'dringend'],
+])(
+  'a list is imported beside one that has the same headers and %s',
+  async (header, value) => {
+    const { patients } = await parseLines([
+      `Name|Telefon||Name|Telefon|${header}`,
+      `Müller, Mia|0711 111111||Brandt, Karl|0711 123456|${value}`,
+    ]);
+
+    expect(patients).toMatchObject([
+      { firstName: 'Mia', phone: '0711 111111' },
+      { firstName: 'Karl', phone: '0711 123456' },
+    ]);
+  },
+);

@@ -7,8 +7,8 @@ import {
   describeHeaders,
   findPersonStartIndexes,
   hasPatientNameHeader,
+  isBirthDateOrDiagnosis,
   isLastName,
-  isPatientDetail,
 } from './personHeaders.js';
 
 /** Returns the `headers` and the `title` of each person that an empty column sets apart. */
@@ -47,19 +47,22 @@ function hasNames({ headers }, rows) {
 /** Returns `table` with `isDetached` on each of its `headerCells`. */
 export function markDetachedColumns(table) {
   const groups = splitIntoGroups(table);
+  // A title above only the first group, such as "Kontaktdaten", can be the title of the sheet.
+  const hasGroupTitles = groups.slice(1).some(group => group.title !== '');
+  const isTitledRelative = group =>
+    hasGroupTitles && isRelativeTitle(group.title);
   const [, ...otherGroups] = sortBy(
     groups.filter(group => hasNames(group, table.rows)),
     // The patient's group sorts first.
     [
+      isTitledRelative,
       group => !hasPatientNameHeader(group.headers),
-      group => !group.headers.some(isPatientDetail),
+      group => !group.headers.some(isBirthDateOrDiagnosis),
       group => isRelativeTitle(group.title),
     ],
   );
-  // A title above only the first group, such as "Kontaktdaten", can be the title of the sheet.
-  const hasGroupTitles = groups.slice(1).some(group => group.title !== '');
   const detachedColumnNumbers = otherGroups
-    .filter(group => !(hasGroupTitles && isRelativeTitle(group.title)))
+    .filter(group => !isTitledRelative(group))
     .flatMap(group => group.headers.map(header => header.columnNumber));
   return {
     ...table,

@@ -14,6 +14,7 @@ import {
   describeHeaders,
   findPersonStartIndexes,
   hasPatientNameHeader,
+  isBirthDateOrDiagnosis,
   isDiagnosis,
   isLastName,
   isName,
@@ -93,7 +94,12 @@ function areSeparateLists(left, right, titleCells) {
   }
   // If only the right side describes a patient, the left side can hold staff or parents.
   if (!left.some(isPatientDetail) && right.some(isPatientDetail)) {
-    return isStaffTitle(leftTitle) && (hasGap || !left.every(isName));
+    if (isStaffTitle(leftTitle)) {
+      return hasGap || !left.every(isName);
+    }
+    if (right.some(isBirthDateOrDiagnosis)) {
+      return false;
+    }
   }
   // Beside "Name des Kindes", "Name" can be a parent's.
   if (!hasPatientNameHeader(left) && hasPatientNameHeader(right)) {

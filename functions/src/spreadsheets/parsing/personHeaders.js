@@ -21,6 +21,10 @@ export const isPatientOnly = header => PATIENT_ONLY_KEYS.includes(header.key);
 export const isPatientDetail = header =>
   isPatientOnly(header) || header.key === 'birthDate';
 
+// A date, priority or location often ends the row, so it does not show which name is the patient's.
+export const isBirthDateOrDiagnosis = header =>
+  header.key === 'birthDate' || isDiagnosis(header);
+
 // "Vorname" directly after the first "Nachname" continues the same name.
 function startsName(headers, index) {
   const header = headers[index];
