@@ -1,4 +1,3 @@
-import { memoizeByValue } from '@nextword/domain/memoize';
 import { createPatientCounter } from '@nextword/domain/patientCounts';
 import {
   isPrescriptionNeeded,
@@ -31,13 +30,17 @@ export function selectLocationPatients(state, locationId) {
     : (selectPatientsByLocationId(state).get(locationId) ?? NO_DOCUMENTS);
 }
 
-/** (locationId): each location has its own counter, which keeps its last result. */
-const getPatientCounter = memoizeByValue(createPatientCounter);
+/** (state, locationId): each location has its own counter, which keeps its last patients. */
+const selectPatientCounter = createSelector(
+  // Without the calendar, the cache would keep the patients of a removed location permanently.
+  [state => selectCalendar(state), (state, locationId) => locationId],
+  createPatientCounter,
+);
 
 /** (state, locationId) */
 export const selectPatientCounts = createSelector(
-  [selectLocationPatients, (state, locationId) => locationId],
-  (patients, locationId) => getPatientCounter(locationId)(patients),
+  [selectLocationPatients, selectPatientCounter],
+  (patients, countPatients) => countPatients(patients),
 );
 
 /** (state, locationId, sortOrder): each location has its own sort, which keeps its last result. */
