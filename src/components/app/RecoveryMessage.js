@@ -16,10 +16,13 @@ import {
 export function RecoveryMessage({ icon, title, message, onRetry, onSignOut }) {
   const { t } = useTranslation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isSigningOut, setIsSigningOut] = useState(false);
 
-  function confirmSignOut() {
+  async function confirmSignOut() {
+    setIsSigningOut(true);
+    await onSignOut();
+    setIsSigningOut(false);
     setIsDialogOpen(false);
-    onSignOut();
   }
 
   return (
@@ -44,6 +47,7 @@ export function RecoveryMessage({ icon, title, message, onRetry, onSignOut }) {
           title={t('signOut.title')}
           message={t('recovery.signOutMessage')}
           confirmLabel={t('signOut.confirmDiscard')}
+          loading={isSigningOut}
           onConfirm={confirmSignOut}
           onClose={() => setIsDialogOpen(false)}
         />
